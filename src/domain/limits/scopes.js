@@ -1,0 +1,62 @@
+// A scope is one set of limits and the medications that count toward it: a medication alone, or a LimitGroup.
+// An entry is a dose as a scope counts it: { dose, time, day, amount }. amount is in the scope's unit, or null if the
+// dose cannot be converted to that unit.
+
+import { listEventsWhere } from 'domain/eventSeries';
+import { findMedication } from 'domain/records';
+import { DAY_MS, getDayAtOffset, HOUR_MS } from 'utils/time';
+
+export const DAY_WINDOW_LENGTH = 30;
+
+/** Returns the scopes that apply to medication: its own first, with group null, then one for each LimitGroup. */
+export function listScopes(data, medication) {
+  const ownScope = { group: null, limits: medication, members: [{ medication, amountPerUnit: 1 }] };
+  const groupScopes = data.limitGroups
+    .filter((group) => group.members.some((member) => member.medicationId === medication.id))
+    .map((group) => createGroupScope(data, group));
+  return [ownScope, ...groupScopes];
+}
+
+function createGroupScope(data, group) {
+  const members = group.members.map((member) => {
+    const medication = findMedication(data, member.medicationId);
+    return { medication, amountPerUnit: member.amountPerUnit ?? (medication.unit === group.unit ? 1 : null) };
+  });
+  return { group, limits: group, members };
+}
+
+export function findMember(scope, medicationId) {
+  return scope.members.find((member) => member.medication.id === medicationId);
+}
+
+export function createEntry({ medication, amountPerUnit }, dose) {
+  const time = Date.parse(dose.takenAt);
+  const isConvertible = dose.unit === medication.unit && amountPerUnit !== null;
+  return {
+    dose,
+    time,
+    day: getDayAtOffset(time, dose.utcOffsetMinutes),
+    amount: isConvertible ? dose.amount * amountPerUnit : null,
+  };
+}
+
+/** Returns the greatest time difference at which one dose can affect the check of another under limits. */
+export function getLookbackMs(limits) {
+  if (limits.maxDaysPer30Days) {
+    // Two extra days cover any difference between the UTC offsets of two doses.
+    return (DAY_WINDOW_LENGTH + 2) * DAY_MS;
+  }
+  return Math.max(DAY_MS, (limits.minIntervalHours ?? 0) * HOUR_MS);
+}
+
+/** Returns the entries that can affect a dose at time, oldest first, optionally up to but excluding endTime. */
+export function listEntries(data, scope, time, endTime = null) {
+  const range = { startTime: time - getLookbackMs(scope.limits), endTime };
+  return scope.members
+    .flatMap((member) =>
+      listEventsWhere(data.doseEvents, 'medicationId', member.medication.id, range).map((dose) =>
+        createEntry(member, dose),
+      ),
+    )
+    .sort((a, b) => a.time - b.time);
+}
