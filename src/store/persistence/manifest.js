@@ -1,0 +1,36 @@
+// The manifest lists the current shard keys of each segment. Writing it is the commit point.
+
+import * as z from 'zod';
+
+import { SCHEMA_VERSION } from 'domain/constants';
+
+export const MANIFEST_KEY = 'sincedose:manifest';
+export const SHARD_KEY_PREFIX = 'sincedose:shard:';
+
+/** retainedKeys are shards that could not be read during a recovery. Cleanup never removes them. */
+export const EMPTY_MANIFEST = { schemaVersion: SCHEMA_VERSION, segments: {}, retainedKeys: [] };
+
+const manifestSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  segments: z.record(z.string(), z.array(z.string())),
+  retainedKeys: z.array(z.string()),
+});
+
+/** Returns the stored manifest, or null if there is none. Throws if it is damaged or of another schema version. */
+export async function readManifest(storage) {
+  const json = await storage.getItem(MANIFEST_KEY);
+  return json === null ? null : manifestSchema.parse(JSON.parse(json));
+}
+
+export function writeManifest(storage, manifest) {
+  return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+}
+
+export function listSegmentKeys(manifest) {
+  return Object.values(manifest.segments).flat();
+}
+
+export async function listStoredShardKeys(storage) {
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => key.startsWith(SHARD_KEY_PREFIX));
+}
