@@ -1,0 +1,64 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppModal } from 'components/ui/AppModal';
+import { ErrorBanner } from 'components/ui/Banner';
+import { Button } from 'components/ui/Button';
+import { IconTile } from 'components/ui/IconTile';
+import { Column } from 'components/ui/Layout';
+import { Text } from 'components/ui/Text';
+import { useStyles } from 'contexts/ThemeContext';
+import { useSubmit } from 'hooks/useSubmit';
+import { RADII, SPACING } from 'styles/theme';
+
+/**
+ * A question with one button for each of actions, which hold Button props, and a cancel button.
+ * The dialog closes when an action's onPress has finished. If it rejects, the dialog stays and shows the error.
+ */
+export function ConfirmDialog({ modal, title, ...props }) {
+  return (
+    <AppModal modal={modal} label={title}>
+      <DialogContent title={title} onClose={modal.close} {...props} />
+    </AppModal>
+  );
+}
+
+function DialogContent({ icon, color, title, message, actions, cancelLabel = 'Cancel', onClose, children }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { submit, isSubmitting, errorMessage } = useSubmit(async (action) => {
+    await action.onPress();
+    onClose();
+  });
+  const insetStyle = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
+
+  return (
+    <ScrollView alwaysBounceVertical={false} style={[styles.dialog, insetStyle]} contentContainerStyle={styles.content}>
+      {icon && <IconTile icon={icon} color={color} size={52} />}
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {message && <Text color="onSurfaceVariant">{message}</Text>}
+      {children}
+      <ErrorBanner message={errorMessage} />
+      <Column gap="sm" style={styles.actions}>
+        {actions.map((action) => (
+          <Button key={action.label} color={color} {...action} disabled={isSubmitting} onPress={() => submit(action)} />
+        ))}
+        <Button variant="outlined" label={cancelLabel} disabled={isSubmitting} onPress={onClose} />
+      </Column>
+    </ScrollView>
+  );
+}
+
+const createStyles = ({ colors, isStacked }) =>
+  StyleSheet.create({
+    dialog: {
+      flexGrow: 0,
+      marginHorizontal: isStacked ? SPACING.sm : SPACING.xl,
+      borderRadius: RADII.sheet,
+      backgroundColor: colors.surface,
+    },
+    content: { gap: SPACING.md, padding: isStacked ? SPACING.lg : SPACING.xl },
+    actions: { marginTop: SPACING.sm },
+  });

@@ -1,0 +1,40 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+
+import { useAppStore, useDeviceSetting, useServices } from 'contexts/AppContext';
+
+const ReloadContext = createContext(null);
+
+/** Hermes keeps the time zone of its launch. After a change, this reloads the app once no write or form is open. */
+export function ReloadProvider({ children }) {
+  const { device } = useServices();
+  const waitUntilIdle = useAppStore((state) => state.waitUntilIdle);
+  const timeZone = useDeviceSetting('timeZone');
+  const [blockerCount, setBlockerCount] = useState(0);
+  const shouldReload = timeZone !== device.settingsStore.getInitialState().timeZone && blockerCount === 0;
+
+  useEffect(() => {
+    if (!shouldReload) {
+      return undefined;
+    }
+    let isCancelled = false;
+    waitUntilIdle().then(() => {
+      if (!isCancelled) {
+        device.reloadApp();
+      }
+    });
+    return () => {
+      isCancelled = true;
+    };
+  }, [shouldReload, waitUntilIdle, device]);
+
+  return <ReloadContext value={setBlockerCount}>{children}</ReloadContext>;
+}
+
+/** Postpones the reload while the calling component is mounted. */
+export function useReloadBlocker() {
+  const setBlockerCount = useContext(ReloadContext);
+  useEffect(() => {
+    setBlockerCount((count) => count + 1);
+    return () => setBlockerCount((count) => count - 1);
+  }, [setBlockerCount]);
+}
