@@ -1,0 +1,3 @@
+export function ExportPrompt() {
+  return null;
+}

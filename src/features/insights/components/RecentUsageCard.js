@@ -1,0 +1,3 @@
+export function RecentUsageCard() {
+  return null;
+}

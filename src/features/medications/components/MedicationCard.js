@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { MedicationAvatar } from 'components/MedicationAvatar';
+import { AdaptiveCell, AdaptiveRow, Badge, Card, Divider, Row, Text, Touchable } from 'components/ui';
+import { useAppStore, useLocale } from 'contexts/AppContext';
+import { useStyles } from 'contexts/ThemeContext';
+import { describeUsualDose } from 'domain/doseText';
+import { getDisplayName } from 'domain/records';
+import { LogButton } from 'features/doses/components/LogButton';
+import { createStyles } from 'features/medications/components/MedicationCard.style';
+import { describeMedicationCard } from 'features/medications/describeMedicationCard';
+import { selectData, selectNow } from 'store/selectors';
+
+export function MedicationCard({ medication, onOpenLogSheet }) {
+  const content = describeMedicationCard(useAppStore(selectData), medication, useAppStore(selectNow), useLocale());
+  return <MemoizedCardView medication={medication} onOpenLogSheet={onOpenLogSheet} {...content} />;
+}
+
+function CardView({ medication, badge, waitProgress, figures, spokenSummary, onOpenLogSheet }) {
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+
+  // The Log button is a sibling of the summary, because a screen reader cannot reach a button inside a button.
+  return (
+    <Card gap="none" style={styles.card}>
+      <Touchable
+        aria-label={spokenSummary}
+        style={styles.summary}
+        onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
+      >
+        <AdaptiveRow style={styles.header}>
+          <MedicationAvatar medication={medication} waitProgress={waitProgress} />
+          <AdaptiveCell>
+            <Text variant="heading">{getDisplayName(medication)}</Text>
+            <Text variant="secondary" color="onSurfaceVariant">
+              {describeUsualDose(medication)}
+            </Text>
+          </AdaptiveCell>
+        </AdaptiveRow>
+        <Row wraps gap="sm">
+          <Badge accessible={false} tone={badge.tone} label={badge.label} />
+          <Text variant="secondary" color="onSurfaceVariant">
+            {badge.detail}
+          </Text>
+        </Row>
+        <Divider />
+        <AdaptiveRow gap="sm" align="flex-start">
+          {figures.map(({ label, value, isWarning }) => (
+            <AdaptiveCell key={label}>
+              <Text variant="caption" color="onSurfaceVariant">
+                {label}
+              </Text>
+              <Text variant="secondary" weight="semibold" color={isWarning ? 'onWarningContainer' : 'onSurface'}>
+                {value}
+              </Text>
+            </AdaptiveCell>
+          ))}
+        </AdaptiveRow>
+      </Touchable>
+      <View style={styles.logButton}>
+        <LogButton medication={medication} onPress={() => onOpenLogSheet({ medicationId: medication.id })} />
+      </View>
+    </Card>
+  );
+}
+
+const MemoizedCardView = memo(CardView, isEqual);

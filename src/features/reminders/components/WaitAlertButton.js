@@ -1,0 +1,3 @@
+export function WaitAlertButton() {
+  return null;
+}

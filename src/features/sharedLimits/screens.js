@@ -1,0 +1,1 @@
+export const SHARED_LIMIT_SCREENS = {};

@@ -1,0 +1,98 @@
+import { TabBarLayoutCallbackContext } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useContext, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Icon, Text, Touchable } from 'components/ui';
+import { useServices } from 'contexts/AppContext';
+import { useStyles, useTheme } from 'contexts/ThemeContext';
+import { createStyles } from 'navigation/TabBar.style';
+import { SPACING } from 'styles/theme';
+
+const ICONS_BY_TAB = {
+  Medications: 'pills',
+  History: 'history',
+  Insights: 'chart-bar',
+  Reminders: 'bell',
+  Settings: 'cog',
+};
+
+export function TabBar({ state, navigation, insets }) {
+  const { isDark } = useTheme();
+  const styles = useStyles(createStyles);
+  const { haptics } = useServices();
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
+  const [centersByIndex, setCentersByIndex] = useState({});
+
+  function selectTab(route, isSelected) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) {
+      haptics.playFeedback('selection');
+      navigation.navigate(route.name);
+    }
+  }
+
+  function storeCenter(index, { x, width }) {
+    setCentersByIndex((centers) => ({ ...centers, [index]: x + width / 2 }));
+  }
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
+      onLayout={(event) => reportLayout(event.nativeEvent.layout)}
+    >
+      <View style={styles.background}>
+        {Platform.OS === 'ios' && <BlurView tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />}
+        <View style={styles.surface} />
+      </View>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route, index === state.index)}
+            onLayout={(event) => storeCenter(index, event.nativeEvent.layout)}
+          />
+        ))}
+      </View>
+      {state.index in centersByIndex && <Indicator centerX={centersByIndex[state.index]} />}
+    </View>
+  );
+}
+
+function Tab({ name, isSelected, ...props }) {
+  const { isStacked } = useTheme();
+  const styles = useStyles(createStyles);
+  const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+      {...props}
+    >
+      <Icon name={ICONS_BY_TAB[name]} size={20} color={color} />
+      {/* Five large labels do not fit side by side. */}
+      {(isSelected || !isStacked) && (
+        <Text variant="fixed" weight="semibold" color={color}>
+          {name}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+function Indicator({ centerX }) {
+  const styles = useStyles(createStyles);
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(centerX, { duration: 200 }) }],
+  }));
+  return <Animated.View style={[styles.indicator, positionStyle]} />;
+}

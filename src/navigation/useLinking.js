@@ -1,0 +1,3 @@
+export function useLinking() {
+  return undefined;
+}

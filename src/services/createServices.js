@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { createAuthentication } from 'services/createAuthentication';
+import { createDevice } from 'services/createDevice';
+import { createHaptics } from 'services/createHaptics';
+import { NativeDateTimePicker } from 'services/NativeDateTimePicker';
+import { readAppInfo } from 'services/readAppInfo';
+
+export function createServices() {
+  return {
+    storage: AsyncStorage,
+    createId: randomUUID,
+    appInfo: readAppInfo(),
+    device: createDevice(),
+    haptics: createHaptics(),
+    authentication: createAuthentication(),
+    DateTimePicker: NativeDateTimePicker,
+  };
+}
