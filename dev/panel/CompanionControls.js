@@ -1,0 +1,3 @@
+export function CompanionControls() {
+  return null;
+}

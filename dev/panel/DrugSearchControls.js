@@ -1,0 +1,3 @@
+export function DrugSearchControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TipControls() {
+  return null;
+}

@@ -1,0 +1,81 @@
+import { buildDose, buildMedication } from 'test/builders';
+
+import { test } from '../fixtures';
+
+const LONGEST_NAME =
+  'acetaminophen 325 MG / dextromethorphan hydrobromide 10 MG / phenylephrine hydrochloride 5 MG Extended Release Capsule';
+
+const pressButton = (page, name, options) => page.getByRole('button', { name }).click(options);
+
+test('first run', async ({ page, openApp, capture }) => {
+  await openApp({ collections: { preferences: { disclaimerAcceptedAt: null } } });
+  await capture('welcome');
+  await pressButton(page, 'Accept and continue');
+  await capture('medications-empty');
+});
+
+test('list and quick log', async ({ page, openApp, capture }) => {
+  await openApp();
+  await capture('medications');
+  await pressButton(page, 'Log Inhaler', { delay: 800 });
+  await capture('quick-log');
+  await pressButton(page, 'Log Ibuprofen', { delay: 800 });
+  await capture('quick-log-warning');
+});
+
+test('Log sheet', async ({ page, openApp, capture }) => {
+  await openApp();
+  await pressButton(page, 'Log Ibuprofen');
+  await capture('log-sheet');
+  await pressButton(page, 'change unit');
+  await capture('log-sheet-units');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Save 2 tablets');
+  await capture('log-sheet-warning');
+});
+
+test('Log sheet errors', async ({ page, openApp, capture }) => {
+  await openApp();
+  await pressButton(page, 'Log Inhaler');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1,000');
+  await pressButton(page, 'Save');
+  await capture('log-sheet-invalid');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Before the run');
+  await page.evaluate(() => globalThis.sincedose.services.storage.failWhen(() => true));
+  await pressButton(page, 'Save 1 puff');
+  await capture('log-sheet-failed');
+  await page.keyboard.press('Escape');
+  await capture('log-sheet-discard');
+});
+
+test('detail', async ({ page, openApp, capture }) => {
+  await openApp();
+  await pressButton(page, /^Ibuprofen\./);
+  await capture('detail');
+  await pressButton(page, 'Adjust stock');
+  await page.getByRole('textbox').fill('24');
+  await capture('adjust-stock');
+  await pressButton(page, 'Save refill');
+  await pressButton(page, 'Today, 11:00 AM');
+  await capture('dose-editor');
+});
+
+test('archive', async ({ page, openApp, capture }) => {
+  await openApp({ collections: { medications: [buildMedication({ archived: true })] } });
+  await pressButton(page, 'Archived');
+  await capture('archived');
+  await pressButton(page, /^Ibuprofen/);
+  await capture('detail-archived');
+});
+
+test('longest name and mixed units', async ({ page, openApp, capture }) => {
+  const medication = buildMedication({ clinicalName: LONGEST_NAME, nickname: null, unit: 'suppository', dailyMax: 8 });
+  const doseEvents = [buildDose(medication, { hoursAgo: 3 }), buildDose(medication, { hoursAgo: 2, unit: 'mg' })];
+  await openApp({ collections: { medications: [medication], doseEvents } });
+  await capture('medications-longest-name');
+  await pressButton(page, /^acetaminophen/);
+  await capture('detail-longest-name');
+  await pressButton(page, /^Log acetaminophen/);
+  await capture('log-sheet-longest-name');
+});

@@ -1,0 +1,4 @@
+export function createFakeHaptics() {
+  const playedFeedback = [];
+  return { playedFeedback, playFeedback: (type) => playedFeedback.push(type) };
+}
