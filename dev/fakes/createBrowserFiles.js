@@ -1,3 +1,35 @@
+import { createFakeFiles } from 'test/fakes/createFakeFiles';
+
+function downloadFile({ uri, fileName }) {
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+}
+
+function openFileChooser() {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.addEventListener('change', () => resolve(input.files[0]));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
+
+/** Backups are in memory. The picker is the browser's file chooser, and a share downloads the file. */
 export function createBrowserFiles() {
-  return { listBackups: async () => [] };
+  const files = createFakeFiles();
+  return {
+    ...files,
+    async pickFile() {
+      const file = await openFileChooser();
+      return file ? { fileName: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    },
+    async shareText({ fileName, mimeType, text }) {
+      await files.shareText({ fileName, mimeType, text });
+      downloadFile({ uri: URL.createObjectURL(new Blob([text], { type: mimeType })), fileName });
+    },
+    /** file.uri is a blob or data URL. */
+    async shareFile(file) {
+      await files.shareFile(file);
+      downloadFile(file);
+    },
+  };
 }

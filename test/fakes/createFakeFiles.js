@@ -1,3 +1,93 @@
-export function createFakeFiles() {
-  return { listBackups: async () => [] };
+import mapValues from 'lodash/mapValues';
+
+function countBytes(text) {
+  return new TextEncoder().encode(text).length;
+}
+
+/**
+ * Creates an in-memory backup directory, temporary directory, file picker and share sheet.
+ * initialBackups is a list of [fileName, text].
+ */
+export function createFakeFiles(initialBackups = []) {
+  const backupTexts = new Map(initialBackups);
+  const temporaryFileNames = new Set();
+  const sharedFiles = [];
+  let nextPickedFile = null;
+  let shouldFail = () => false;
+
+  function injectFailures(call, callName) {
+    return async (...callArguments) => {
+      if (shouldFail({ callName })) {
+        throw new Error(`Injected failure: callName=${callName}`);
+      }
+      return call(...callArguments);
+    };
+  }
+
+  function readBackup(fileName) {
+    if (!backupTexts.has(fileName)) {
+      throw new Error(`No such file: fileName=${fileName}`);
+    }
+    return backupTexts.get(fileName);
+  }
+
+  function writeBackup(fileName, text) {
+    if (backupTexts.has(fileName)) {
+      throw new Error(`Destination already exists: fileName=${fileName}`);
+    }
+    backupTexts.set(fileName, text);
+  }
+
+  function recordShare(file) {
+    temporaryFileNames.add(file.fileName);
+    sharedFiles.push(file);
+  }
+
+  function pickFile() {
+    if (!nextPickedFile) {
+      return null;
+    }
+    const { text, fileName = 'import.json', sizeBytes = countBytes(text) } = nextPickedFile;
+    nextPickedFile = null;
+    temporaryFileNames.add(fileName);
+    return { fileName, sizeBytes, readText: injectFailures(() => text, 'readText') };
+  }
+
+  const calls = {
+    listBackups: () => [...backupTexts].map(([fileName, text]) => ({ fileName, sizeBytes: countBytes(text) })),
+    readBackup,
+    writeBackup,
+    renameBackup(fileName, nextFileName) {
+      writeBackup(nextFileName, readBackup(fileName));
+      backupTexts.delete(fileName);
+    },
+    removeBackup(fileName) {
+      readBackup(fileName);
+      backupTexts.delete(fileName);
+    },
+    shareText: recordShare,
+    shareFile: recordShare,
+    pickFile,
+    removeTemporaryFiles: () => temporaryFileNames.clear(),
+  };
+
+  return {
+    ...mapValues(calls, injectFailures),
+
+    backupTexts,
+    temporaryFileNames,
+    /** The argument of each shareText and shareFile call. */
+    sharedFiles,
+    /** Sets the result of the next pickFile call, which is otherwise cancelled. file is { text, fileName?, sizeBytes? }. */
+    setPickedFile(file) {
+      nextPickedFile = file;
+    },
+    /** Fails each call for which predicate({ callName }) is true. */
+    failWhen(predicate) {
+      shouldFail = predicate;
+    },
+    stopFailing() {
+      shouldFail = () => false;
+    },
+  };
 }
