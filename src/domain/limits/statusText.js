@@ -33,10 +33,12 @@ function describeUsage(usage, { isSpoken, omitsUnit = false }) {
   return `${prefix}${figures} in 24 ${isSpoken ? 'hours' : 'h'}`;
 }
 
-/** Returns the usage that explains the badge: the one that is reached or blocks, or else the first. */
-function findMainUsage({ usages, blockingViolation }) {
+/** Returns the usage to show beside the badge, or undefined if none adds to it. */
+function findShownUsage({ usages, blockingViolation }) {
   const isBlocking = (usage) => usage.type === blockingViolation?.type && usage.group === blockingViolation.group;
-  return usages.find(isBlocking) ?? usages.find(isDailyMaxReached) ?? usages[0];
+  const usage = usages.find(isBlocking) ?? usages.find(isDailyMaxReached) ?? usages.find((item) => !item.hasMixedUnits);
+  const repeatsBadge = usage?.type === 'dailyMax' && usage.group === null && usage.total === usage.limit;
+  return repeatsBadge ? undefined : usage;
 }
 
 function listDetails(status, { now, locale, isSpoken }) {
@@ -44,7 +46,7 @@ function listDetails(status, { now, locale, isSpoken }) {
     return ['No limits set'];
   }
   const { blockingViolation } = status;
-  const usage = findMainUsage(status);
+  const usage = findShownUsage(status);
   const details = [];
   if (blockingViolation) {
     details.push(`Until ${formatEndTime(status.endTime, now, locale)}`);
@@ -57,7 +59,7 @@ function listDetails(status, { now, locale, isSpoken }) {
   if (status.hasMixedUnits) {
     details.push(MIXED_UNITS_TEXT);
   }
-  return details.length > 0 ? details : ['Within the spacing you set'];
+  return details.length > 0 ? details : ['Within the limits you set'];
 }
 
 export function getBadge(status, { now, isSpoken = false }) {
