@@ -53,7 +53,8 @@ function generateDose(medication, time, random) {
 /** Returns an opening count, a deduction for each of doses and a refill whenever stock runs out, and the final stock. */
 function generateStock(medication, doses, random) {
   const createEvent = (delta, reason, at, { doseId = null, countedStock = null } = {}) => {
-    return { id: random.createId(), medicationId: medication.id, delta, reason, at, doseId, countedStock };
+    const { id: medicationId, unit } = medication;
+    return { id: random.createId(), medicationId, delta, unit, reason, at, doseId, countedStock };
   };
   const events = [createEvent(REFILL_AMOUNT, 'adjust', medication.createdAt, { countedStock: REFILL_AMOUNT })];
   let stock = REFILL_AMOUNT;

@@ -1,5 +1,8 @@
 // Transitions of doses. A transition is pure: (data, ...arguments, { now, createId }) => ({ data, ...results }).
 
+import isNil from 'lodash/isNil';
+import omitBy from 'lodash/omitBy';
+
 import { MAX_FUTURE_MS } from 'domain/constants';
 import {
   compensateDeletedDose,
@@ -30,9 +33,9 @@ function assertNotFutureTime(time, now) {
 /**
  * Saves a dose, whatever limits it crosses. Returns { data, dose, violations, isDuplicate, isStockClamped }.
  *
- * request is { medicationId, source, amount?, unit?, takenAt?, note?, indication?, id? }, and defaults to the usual
- * dose at now. A request with an id was logged at takenAt by a notification, a voice command or a watch. Repeating it
- * changes nothing: isDuplicate is true, and dose is the stored dose, or null if the user deleted it.
+ * request is { medicationId, source, amount?, unit?, takenAt?, utcOffsetMinutes?, note?, indication?, id? }, and
+ * defaults to the usual dose at now. A request with an id was logged at takenAt by a notification, a voice command or a
+ * watch. Repeating it changes nothing: isDuplicate is true, and dose is the stored dose, or null if the user deleted it.
  */
 export function logDose(data, request, environment) {
   const { now, createId } = environment;
@@ -49,8 +52,8 @@ export function logDose(data, request, environment) {
   }
   const loggedAt = toTimestamp(externalId ? Math.min(time, now) : now);
   const dose = parseOrThrow(doseEventSchema, {
-    ...request,
-    ...createCandidateDose(medication, { time, amount: request.amount, unit: request.unit }),
+    ...createCandidateDose(medication, { time }),
+    ...omitBy(request, isNil),
     id: externalId ?? createId(),
     strength: medication.strength,
     loggedAt,

@@ -106,6 +106,7 @@ export const stockEventSchema = z.object({
   id: idSchema,
   medicationId: idSchema,
   delta: z.number(),
+  unit: allowUnset(unitSchema),
   reason: z.enum(['dose', 'refill', 'adjust']),
   at: timestampSchema,
   doseId: allowUnset(idSchema),

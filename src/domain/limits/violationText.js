@@ -74,6 +74,6 @@ export function explainStatus({ blockingViolation, hasLimits, hasMixedUnits }, {
   const owner = group ? `Your ${group.name}` : 'Your';
   const endTime = formatEndTime(blockingViolation.endTime, now, locale);
   return type === 'minIntervalHours'
-    ? `${owner} ${formatNumber(limit)}-hour spacing ends at ${endTime}`
+    ? `${owner} ${formatNumber(limit)} h spacing ends at ${endTime}`
     : `${owner} limit of ${formatLimit(blockingViolation)} applies until ${endTime}`;
 }

@@ -93,6 +93,12 @@ describe('a dose with an id from its source', () => {
     expect(listDoses(store)).toHaveLength(1);
   });
 
+  it('keeps the UTC offset of its source', async () => {
+    await logDose({ ...request, utcOffsetMinutes: 60 });
+
+    expect(listDoses(store)).toMatchObject([{ utcOffsetMinutes: 60 }]);
+  });
+
   it('does not return after the user deleted it', async () => {
     await logDose(request);
     await store.getState().deleteDose(request.id);
