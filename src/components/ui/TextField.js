@@ -36,7 +36,9 @@ export function TextField({
   return (
     <Field ref={containerRef} label={!isLabelHidden && visibleLabel} hint={hint} error={error}>
       <View style={[fieldStyles.box, isFocused && fieldStyles.focused, error && fieldStyles.invalid]}>
-        {icon && <Icon name={icon} size={15} color="onSurfaceVariant" />}
+        {icon && (
+          <Icon name={icon} size={15} color="onSurfaceVariant" style={inputProps.multiline && styles.firstLineIcon} />
+        )}
         <TextInput
           aria-label={labelWithSuffix}
           accessibilityHint={error ?? hint}
@@ -104,5 +106,6 @@ const createStyles = ({ colors, typography, font }) =>
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    firstLineIcon: { alignSelf: 'flex-start', marginTop: 17 },
     clearButton: { marginRight: -SPACING.md },
   });

@@ -5,7 +5,7 @@ import Animated, { Easing, FadeInDown, useAnimatedStyle, useSharedValue, withTim
 import { Button } from 'components/ui/Button';
 import { Icon } from 'components/ui/Icon';
 import { IconButton } from 'components/ui/IconButton';
-import { AdaptiveCell, AdaptiveRow, Row } from 'components/ui/Layout';
+import { Column, Row } from 'components/ui/Layout';
 import { Text } from 'components/ui/Text';
 import { useTheme } from 'contexts/ThemeContext';
 import { RADII, SPACING } from 'styles/theme';
@@ -41,6 +41,13 @@ export function Toast({ toast, onDismiss }) {
   const theme = useTheme();
   const colors = getToastColors(theme, toast.tone);
   const dismissToast = () => onDismiss(toast.id);
+  // A warning or an error is too long for the space beside the buttons.
+  const isMessageBelow = toast.tone !== 'success' && !theme.isStacked;
+  const message = toast.message && (
+    <Text variant="secondary" color={colors.message}>
+      {toast.message}
+    </Text>
+  );
 
   function handleActionPress() {
     dismissToast();
@@ -52,27 +59,35 @@ export function Toast({ toast, onDismiss }) {
       entering={FadeInDown.duration(180)}
       style={[styles.toast, { backgroundColor: colors.background, borderColor: colors.border }]}
     >
-      <AdaptiveRow>
+      <Row wraps={theme.isStacked} justify="flex-end">
         {!theme.isStacked && <Icon name={ICONS_BY_TONE[toast.tone]} size={20} color={colors.accent} />}
-        <AdaptiveCell accessible>
+        <Column accessible style={theme.isStacked ? styles.fullWidth : styles.flexible}>
           <Text weight="semibold" color={colors.title}>
             {toast.title}
           </Text>
-          {toast.message && (
-            <Text variant="secondary" color={colors.message}>
-              {toast.message}
-            </Text>
-          )}
-        </AdaptiveCell>
-        <Row gap="none" justify="space-between" style={styles.buttons}>
-          {toast.action && (
-            <Button variant="text" label={toast.action.label} color={colors.accent} onPress={handleActionPress} />
-          )}
-          {toast.isPersistent && (
-            <IconButton variant="plain" icon="times" label="Dismiss" color={colors.message} onPress={dismissToast} />
-          )}
-        </Row>
-      </AdaptiveRow>
+          {!isMessageBelow && message}
+        </Column>
+        {toast.action && (
+          <Button
+            variant="text"
+            label={toast.action.label}
+            color={colors.accent}
+            style={styles.action}
+            onPress={handleActionPress}
+          />
+        )}
+        {toast.isPersistent && (
+          <IconButton
+            variant="plain"
+            icon="times"
+            label="Dismiss"
+            color={colors.message}
+            style={styles.dismiss}
+            onPress={dismissToast}
+          />
+        )}
+      </Row>
+      {isMessageBelow && <Column style={styles.messageBelow}>{message}</Column>}
       {!toast.isPersistent && <Countdown color={colors.accent} onElapsed={dismissToast} />}
     </Animated.View>
   );
@@ -89,6 +104,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: '0 2px 6px rgba(0, 0, 0, 0.2)',
   },
-  buttons: { marginRight: -SPACING.sm },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
+  action: { justifyContent: 'flex-end' },
+  dismiss: { marginHorizontal: -SPACING.sm },
+  messageBelow: { paddingBottom: SPACING.sm },
   countdown: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3, transformOrigin: 'left' },
 });
