@@ -1,0 +1,92 @@
+// The JSON backup of MedTimer (github.com/Futsch1/medTimer), up to database version 26.
+
+import compact from 'lodash/compact';
+import max from 'lodash/max';
+import memoize from 'lodash/memoize';
+import partition from 'lodash/partition';
+
+import { UserFacingError } from 'domain/errors';
+import { createEventIdFactory } from 'domain/importers/identity';
+import { createMedicineIndex, removeCycleSuffix } from 'domain/importers/medTimer/createMedicineIndex';
+import { readQuantity } from 'domain/importers/medTimer/readQuantity';
+import { backupSchema } from 'domain/importers/medTimer/schema';
+import { formatCount } from 'utils/text';
+
+const STOCK_EVENT_TYPES = ['OUT_OF_STOCK', 'EXPIRATION_DATE', 'REFILL'];
+
+function getTakenSeconds(event) {
+  return event.processedTimestamp || event.remindedTimestamp;
+}
+
+/** The file has no date. Its stock was current one second after the latest event that the user acted on. */
+function estimateExportTime(events) {
+  const times = events.map((event) => (event.status === 'TAKEN' ? getTakenSeconds(event) : event.processedTimestamp));
+  return (max([0, ...times]) + 1) * 1000;
+}
+
+function readDoses(takenEvents, medicineIndex) {
+  const deriveEventId = createEventIdFactory();
+  const readCachedQuantity = memoize(readQuantity, (text, unitName) => JSON.stringify([text, unitName]));
+
+  return takenEvents.map((event) => {
+    const { medication, unitName, isAmbiguous } = medicineIndex.resolveEvent(event);
+    const baseName = removeCycleSuffix(event.medicineName);
+    const isRenamed = baseName !== '' && ![event.medicineName, baseName].includes(medication.clinicalName);
+    // remindedTimestamp stays the same when the user corrects the time at which the dose was taken.
+    const idSeconds = event.remindedTimestamp > 0 ? event.remindedTimestamp : event.processedTimestamp;
+    return {
+      id: deriveEventId(['medTimer', 'event', baseName, event.reminderId], idSeconds),
+      medicationId: medication.id,
+      time: getTakenSeconds(event) * 1000,
+      quantity: readCachedQuantity(event.amount, event.stockUnit || unitName),
+      noteLines: [event.notes, isRenamed && `Name in MedTimer: ${event.medicineName}`],
+      isRenamed,
+      isAmbiguous,
+    };
+  });
+}
+
+function listNotices(doses, untakenCount, stockEventCount) {
+  const renamedCount = doses.filter((dose) => dose.isRenamed).length;
+  const ambiguousCount = doses.filter((dose) => dose.isAmbiguous).length;
+  return compact([
+    renamedCount > 0 &&
+      `${formatCount(renamedCount, 'dose')} logged under an earlier name will use the current one, with the earlier name in the note.`,
+    ambiguousCount > 0 &&
+      `${formatCount(ambiguousCount, 'dose')} could belong to several medicines with the same name, and will go to the first.`,
+    untakenCount > 0 && `${formatCount(untakenCount, 'skipped or unanswered reminder')} will be left out.`,
+    stockEventCount > 0 &&
+      `${formatCount(stockEventCount, 'past refill, stock alert or expiry alert', 'past refills, stock alerts or expiry alerts')} will be left out.`,
+    'Reminder schedules, tags, expiry dates and settings will be left out. Doses will show in this phone’s time zone.',
+    'MedTimer has no dose limits, so set yours after the import.',
+  ]);
+}
+
+function readDraft({ medicines, events }) {
+  if (!medicines || !events) {
+    throw new UserFacingError(
+      `This MedTimer backup has no ${medicines ? 'event' : 'medicine'} data. Back up again with both “Medicine data” and “Event data” ticked.`,
+    );
+  }
+  const [stockEvents, doseEvents] = partition(events.list, (event) => STOCK_EVENT_TYPES.includes(event.reminderType));
+  const [takenEvents, untakenEvents] = partition(doseEvents, (event) => event.status === 'TAKEN');
+  const medicineIndex = createMedicineIndex(medicines.list);
+  const doses = readDoses(takenEvents, medicineIndex);
+  return {
+    exportTime: estimateExportTime(events.list),
+    medications: medicineIndex.medications,
+    doses,
+    notices: listNotices(doses, untakenEvents.length, stockEvents.length),
+  };
+}
+
+function isSection(section) {
+  return section?.version !== undefined && section.list !== undefined;
+}
+
+export const MED_TIMER_FORMAT = {
+  sourceName: 'MedTimer',
+  isRecognized: (parsedJson) => isSection(parsedJson?.medicines) || isSection(parsedJson?.events),
+  schema: backupSchema,
+  readDraft,
+};

@@ -1,0 +1,27 @@
+// A quantity is an amount as the other app held it: { amount, unit, originalUnit, text, hasUnreadText }.
+// amount is null if it could not be read. originalUnit is set if unit is a substitute for one that this app lacks.
+// text is the original wording, and hasUnreadText is true if it says more than amount and unit do.
+
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+
+import { MAX_AMOUNT } from 'domain/constants';
+
+/** Stands in for an amount that cannot be read. The time of such a dose still matters for spacing. */
+export const ONE_DOSE = { amount: 1, unit: 'dose', originalUnit: null };
+
+/** Returns { unit, originalUnit } for the other app's unitName. knownUnit is this app's name for it, if it has one. */
+export function createUnitFields(knownUnit, unitName) {
+  return knownUnit ? { unit: knownUnit, originalUnit: null } : { unit: 'unit', originalUnit: unitName || null };
+}
+
+export function isValidQuantity({ amount }) {
+  return amount > 0 && amount <= MAX_AMOUNT;
+}
+
+/** Returns the most frequent valid quantity, or null. A unit other than null restricts it to that unit. */
+export function findMostFrequentQuantity(quantities, unit) {
+  const candidates = quantities.filter((quantity) => isValidQuantity(quantity) && (!unit || quantity.unit === unit));
+  const groups = groupBy(candidates, (quantity) => `${quantity.amount} ${quantity.unit}`);
+  return maxBy(Object.values(groups), (group) => group.length)?.[0] ?? null;
+}
