@@ -1,0 +1,4 @@
+export { CalendarHeatmap } from './CalendarHeatmap';
+export { DailyTotalsChart } from './DailyTotalsChart';
+export { HeatmapLegend } from './HeatmapLegend';
+export { HourChart } from './HourChart';

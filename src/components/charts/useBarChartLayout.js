@@ -1,0 +1,17 @@
+import { useChartMetrics } from 'components/charts/useChartMetrics';
+import { layOutBars, listAxisTicks } from 'utils/barChartLayout';
+import { formatNumber } from 'utils/numbers';
+
+export const AXIS_GAP = 8;
+
+/** Returns the layout that BarChart draws. limit is the value of the user's maximum, or null. */
+export function useBarChartLayout({ values, limit = null, plotHeight }) {
+  const { width, fontSize, digitWidth } = useChartMetrics();
+  const ticks = listAxisTicks([...values, limit ?? 0]);
+  const labelHeight = fontSize + AXIS_GAP;
+  const left = Math.max(...ticks.map((tick) => formatNumber(tick).length)) * digitWidth + AXIS_GAP;
+  const top = limit === null ? labelHeight / 2 : labelHeight;
+  const plot = { left, right: width, top, bottom: top + plotHeight };
+  const height = plot.bottom + labelHeight + AXIS_GAP / 2;
+  return { width, height, plot, ticks, limit, labelHeight, ...layOutBars(values, ticks.at(-1), plot) };
+}
