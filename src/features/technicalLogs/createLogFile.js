@@ -1,0 +1,11 @@
+import { getLocalDay, toIsoDate } from 'utils/time';
+
+/** Returns the { fileName, mimeType, text } to share. system names the operating system and its version. */
+export function createLogFile(logEntries, { version, system, now }) {
+  const lines = logEntries.map(({ at, level, message }) => `${at} ${level.toUpperCase().padEnd(5)} ${message}`);
+  return {
+    fileName: `sincedose-log-${toIsoDate(getLocalDay(now))}.txt`,
+    mimeType: 'text/plain',
+    text: [`Sincedose ${version} on ${system}`, '', ...lines, ''].join('\n'),
+  };
+}
