@@ -1,0 +1,30 @@
+import { getCalendars } from 'expo-localization';
+import { AppState } from 'react-native';
+
+import { createDevice } from 'services/createDevice';
+import { GERMAN_LOCALE } from 'test/builders';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true }));
+jest.mock('expo-localization', () => ({
+  Weekday: jest.requireActual('expo-localization').Weekday,
+  getLocales: () => [{ decimalSeparator: ',' }],
+  getCalendars: jest.fn(),
+}));
+
+const BERLIN_CALENDAR = { uses24hourClock: true, firstWeekday: 2, timeZone: 'Europe/Berlin' };
+
+beforeEach(() => getCalendars.mockReturnValue([BERLIN_CALENDAR]));
+
+it('reads the region, with 1 for Monday', () => {
+  expect(createDevice().settingsStore.getState().locale).toEqual(GERMAN_LOCALE);
+});
+
+it('reads the time zone again on return to the foreground', () => {
+  const { settingsStore } = createDevice();
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+  getCalendars.mockReturnValue([{ ...BERLIN_CALENDAR, timeZone: 'Asia/Tokyo' }]);
+
+  handleAppState('active');
+
+  expect(settingsStore.getState()).toMatchObject({ appState: 'active', timeZone: 'Asia/Tokyo' });
+});
