@@ -31,7 +31,7 @@ const PROPERTIES_MISSING_IN_HERMES = [
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['ios/', 'android/', 'dist/', 'dev/dist/', 'e2e/output/', '**/.expo/']),
+  globalIgnores(['ios/', 'android/', '**/dist/', 'e2e/output/', '**/.expo/']),
   expoConfig,
   {
     settings: { 'import/resolver': { node: { paths: [`${__dirname}/src`, __dirname] } } },

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from 'components/ErrorBoundary';
 import { ICON_FONT_ASSETS } from 'components/ui';
 import { AppContext, useAppStore, useServices } from 'contexts/AppContext';
+import { ModalCountProvider } from 'contexts/ModalCountContext';
 import { ReloadProvider } from 'contexts/ReloadContext';
 import { ThemeProvider, useTheme } from 'contexts/ThemeContext';
 import { ToastProvider } from 'contexts/ToastContext';
@@ -61,7 +62,9 @@ function LoadedApp() {
       <ReloadProvider>
         <AppLock>
           <ToastProvider>
-            <CurrentFlow />
+            <ModalCountProvider>
+              <CurrentFlow />
+            </ModalCountProvider>
           </ToastProvider>
         </AppLock>
       </ReloadProvider>

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 
 import { useAppStore, useDeviceSetting, useServices } from 'contexts/AppContext';
+import { useMountCounter } from 'hooks/useMountCounter';
 
 const ReloadContext = createContext(null);
 
@@ -32,9 +33,5 @@ export function ReloadProvider({ children }) {
 
 /** Postpones the reload while the calling component is mounted. */
 export function useReloadBlocker() {
-  const setBlockerCount = useContext(ReloadContext);
-  useEffect(() => {
-    setBlockerCount((count) => count + 1);
-    return () => setBlockerCount((count) => count - 1);
-  }, [setBlockerCount]);
+  useMountCounter(useContext(ReloadContext));
 }

@@ -80,6 +80,8 @@ export const medicationSchema = z.object({
   refillThreshold: allowUnset(quantitySchema),
   notes: allowUnset(createTextSchema(MAX_NOTE_LENGTH)),
   archived: z.boolean().default(false),
+  /** The earlier products that this one replaced. Their doses count toward its own limits. */
+  replacedMedicationIds: z.array(idSchema).max(1000).default([]),
   refillAlertSent: z.boolean().default(false),
   waitAlertEnabled: z.boolean().default(false),
   createdAt: timestampSchema,

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Coverable } from 'contexts/CoverContext';
+import { useCountAsOpenModal } from 'contexts/ModalCountContext';
 import { useReloadBlocker } from 'contexts/ReloadContext';
 
 const ANIMATION_DURATION_MS = 220;
@@ -22,6 +23,7 @@ function VisibleModal({ modal, label, isSheet = false, onRequestClose = modal.cl
   const isMotionReduced = useReducedMotion();
   const slides = isSheet && !isMotionReduced;
   useReloadBlocker();
+  useCountAsOpenModal();
 
   return (
     <Modal

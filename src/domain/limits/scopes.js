@@ -1,4 +1,4 @@
-// A scope is one set of limits and the medications that count toward it: a medication alone, or a LimitGroup.
+// A scope is one set of limits and the medications that count toward it: a medication's own, or a LimitGroup's.
 // An entry is a dose as a scope counts it: { dose, time, day, amount }. amount is in the scope's unit, or null if the
 // dose cannot be converted to that unit.
 
@@ -10,14 +10,22 @@ export const DAY_WINDOW_LENGTH = 30;
 
 /** Returns the scopes that apply to medication: its own first, with group null, then one for each LimitGroup. */
 export function listScopes(data, medication) {
-  const ownScope = { group: null, limits: medication, members: [{ medication, amountPerUnit: 1 }] };
   const groupScopes = data.limitGroups
     .filter((group) => group.members.some((member) => member.medicationId === medication.id))
     .map((group) => createGroupScope(data, group));
-  return [ownScope, ...groupScopes];
+  return [createOwnScope(data, medication), ...groupScopes];
 }
 
-function createGroupScope(data, group) {
+export function createOwnScope(data, medication) {
+  const replacedMedications = medication.replacedMedicationIds.flatMap((id) => findMedication(data, id) ?? []);
+  const members = [medication, ...replacedMedications].map((member) => ({
+    medication: member,
+    amountPerUnit: member.unit === medication.unit ? 1 : null,
+  }));
+  return { group: null, limits: medication, members };
+}
+
+export function createGroupScope(data, group) {
   const members = group.members.map((member) => {
     const medication = findMedication(data, member.medicationId);
     return { medication, amountPerUnit: member.amountPerUnit ?? (medication.unit === group.unit ? 1 : null) };

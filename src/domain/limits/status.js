@@ -5,7 +5,7 @@ import { listDosesSinceDay, sumDosesByUnit } from 'domain/doseDays';
 import { findLatestEvent } from 'domain/eventSeries';
 import { createCandidateDose } from 'domain/limits/checkDose';
 import { evaluateScope, listLimitTypes } from 'domain/limits/evaluateScope';
-import { createEntry, findMember, listEntries, listScopes } from 'domain/limits/scopes';
+import { createEntry, createOwnScope, findMember, listEntries, listScopes } from 'domain/limits/scopes';
 import { listScopeUsages } from 'domain/limits/usage';
 import { getLocalDay } from 'utils/time';
 
@@ -44,6 +44,14 @@ function getWaitStartTime(blockingViolation, scopeEntries, now) {
   return Math.min(Date.parse(dose.takenAt), now);
 }
 
+/** Returns the latest dose of medication or of a product that it replaced, or null. */
+function findLastDose(data, medication) {
+  const lastDoses = createOwnScope(data, medication).members.map((member) =>
+    findLatestEvent(data.doseEvents, 'medicationId', member.medication.id),
+  );
+  return maxBy(lastDoses, (dose) => dose?.takenAt) ?? null;
+}
+
 export function isDailyMaxReached(usage) {
   return usage.type !== 'maxDaysPer30Days' && usage.total >= usage.limit;
 }
@@ -74,7 +82,7 @@ export function getMedicationStatus(data, medication, now) {
     blockingViolation,
     startTime: blockingViolation && getWaitStartTime(blockingViolation, scopeEntries, now),
     endTime: blockingViolation && blockingViolation.endTime,
-    lastDose: findLatestEvent(data.doseEvents, 'medicationId', medication.id),
+    lastDose: findLastDose(data, medication),
     todayTotals: sumDosesByUnit(listDosesSinceDay(data, medication.id, today, today)),
   };
 }
