@@ -1,0 +1,70 @@
+// The { title, body } of every kind of notification. Only this module decides whether a notification shows a name.
+
+import { formatDoseDayAndTime, formatDoseTime } from 'domain/doseText';
+import { getErrorMessage } from 'domain/errors';
+import { getViolationTitle } from 'domain/limits/violationText';
+import { findMedication, getDisplayName } from 'domain/records';
+import { findReminder } from 'domain/reminders/reminders';
+import { formatAmount } from 'domain/units';
+import { formatClockTime } from 'utils/timeFormat';
+
+const HIDDEN_NAME_TITLE = 'Sincedose';
+
+/** The subtitle of the last scheduled occurrence, on a system that does not run the app to schedule more. */
+export const LAST_OCCURRENCE_SUBTITLE = 'Open the app to keep this reminder on';
+
+/** medication is null for a reminder without one. */
+export function getReminderText(medication, { hideName }) {
+  if (hideName || !medication) {
+    return { title: HIDDEN_NAME_TITLE, body: 'Medication reminder' };
+  }
+  const amount = formatAmount(medication.defaultAmount, medication.unit);
+  return { title: getDisplayName(medication), body: `The reminder you set. “Mark as taken” logs ${amount}.` };
+}
+
+function isAlertNameHidden({ preferences, reminders }, medication) {
+  return (
+    preferences.hideAlertNames ||
+    reminders.some((reminder) => reminder.medicationId === medication.id && reminder.hideName)
+  );
+}
+
+export function getWaitAlertText(data, medication) {
+  return {
+    title: isAlertNameHidden(data, medication) ? HIDDEN_NAME_TITLE : getDisplayName(medication),
+    body: 'The wait you asked about has ended.',
+  };
+}
+
+export function getRefillAlertText(data, medication) {
+  if (isAlertNameHidden(data, medication)) {
+    return { title: 'Refill reminder', body: 'One of your medications is running low.' };
+  }
+  const stock = formatAmount(medication.stock, medication.unit);
+  return { title: 'Refill reminder', body: `${getDisplayName(medication)}: ${stock} left.` };
+}
+
+/** Confirms the result of logDose. The name is hidden unless the reminder still exists and shows it. */
+export function getDoseLoggedText(data, { reminderId, dose, violations }, locale) {
+  const hideName = findReminder(data, reminderId)?.hideName ?? true;
+  const subject = hideName ? 'Taken' : `${getDisplayName(findMedication(data, dose.medicationId))}, taken`;
+  const warnings = violations.map((violation) => `${getViolationTitle(violation, { hideName })}.`);
+  return {
+    title: `Logged ${formatAmount(dose.amount, dose.unit)}`,
+    // Warnings come first, because a collapsed notification shows only the start of its body.
+    body: [...warnings, `${subject} at ${formatDoseTime(dose, locale)}.`].join(' '),
+  };
+}
+
+/** dose is the dose that the occurrence logged earlier, or null if the user deleted it. */
+export function getAlreadyLoggedText(dose, now, locale) {
+  const detail = dose ? ` (${formatDoseDayAndTime(dose, now, locale)})` : ', and that dose was deleted';
+  return {
+    title: 'No new dose logged',
+    body: `This reminder was already marked as taken${detail}. Open Sincedose to log another dose.`,
+  };
+}
+
+export function getDoseNotLoggedText(error, pressTime, locale) {
+  return { title: `Your ${formatClockTime(pressTime, locale)} dose was not logged`, body: getErrorMessage(error) };
+}
