@@ -1,1 +1,7 @@
-export const REMINDER_SCREENS = {};
+import { MedicationRemindersScreen } from 'features/reminders/MedicationRemindersScreen';
+import { ReminderFormScreen } from 'features/reminders/ReminderFormScreen';
+
+export const REMINDER_SCREENS = {
+  MedicationReminders: MedicationRemindersScreen,
+  ReminderForm: ReminderFormScreen,
+};

@@ -1,0 +1,96 @@
+import { buildMedication, buildReminder } from 'test/builders';
+
+import { test } from '../fixtures';
+
+const pressControl = (page, role, name) => page.getByRole(role, { name }).click();
+const pressButton = (page, name) => pressControl(page, 'button', name);
+const openRemindersTab = (page) => pressControl(page, 'tab', 'Reminders');
+
+function setPermission(page, permission) {
+  return page.evaluate((changes) => {
+    const { services, store } = globalThis.sincedose;
+    services.notificationScheduler.setPermission(changes);
+    store.getState().handleForeground();
+  }, permission);
+}
+
+test('reminder list and banners', async ({ page, openApp, capture }) => {
+  await openApp();
+  await openRemindersTab(page);
+  await capture('reminders');
+  await setPermission(page, { allowsExactAlarms: false });
+  await capture('reminders-inexact');
+  await setPermission(page, { status: 'denied' });
+  await capture('reminders-denied');
+  await page.evaluate(() =>
+    globalThis.sincedose.services.notificationScheduler.failWhen((methodName) => methodName === 'schedule'),
+  );
+  await setPermission(page, { status: 'granted' });
+  await capture('reminders-failed');
+});
+
+test('no reminders', async ({ page, openApp, capture }) => {
+  await openApp({ collections: {} });
+  await openRemindersTab(page);
+  await capture('reminders-empty');
+});
+
+test('unusual reminders', async ({ page, openApp, capture }) => {
+  const medication = buildMedication({
+    nickname: null,
+    clinicalName: 'acetaminophen 325 MG / dextromethorphan hydrobromide 10 MG Oral Capsule',
+  });
+  const reminders = [
+    buildReminder(medication, { kind: 'weekly', time: '07:30', weekdays: [0, 1, 2, 3, 4, 5] }),
+    buildReminder(null, { kind: 'once', time: '12:00', date: '2027-01-02' }),
+    buildReminder(null, { kind: 'weekly', time: '22:15' }),
+  ];
+  await openApp({ collections: { medications: [medication], reminders } });
+  await openRemindersTab(page);
+  await capture('reminders-unusual');
+});
+
+test('new reminder', async ({ page, openApp, capture }) => {
+  await openApp();
+  await openRemindersTab(page);
+  await pressButton(page, 'Add reminder');
+  await capture('reminder-form');
+  await pressControl(page, 'radio', 'Migraine');
+  await pressControl(page, 'radio', 'Custom');
+  await capture('reminder-form-custom');
+  await pressControl(page, 'radio', 'Once');
+  await pressButton(page, 'Time');
+  await page.getByLabel('Date and time picker').fill('08:00');
+  await pressButton(page, 'Time');
+  await pressButton(page, 'Save');
+  await capture('reminder-form-invalid');
+});
+
+test('existing reminder', async ({ page, openApp, capture }) => {
+  await openApp();
+  await openRemindersTab(page);
+  await pressButton(page, '6:45 AM');
+  await capture('reminder-form-weekly');
+  await pressButton(page, 'Delete reminder');
+  await capture('reminder-delete');
+});
+
+test('wait alert and the reminders of one medication', async ({ page, openApp, capture }) => {
+  await openApp();
+  await pressButton(page, /^Ibuprofen/);
+  await pressButton(page, 'Tell me then');
+  await capture('wait-alert');
+  await pressButton(page, 'Reminders');
+  await capture('medication-reminders');
+  await pressButton(page, /^Back$/);
+  await setPermission(page, { status: 'denied' });
+  await page.getByRole('button', { name: 'Not scheduled' }).scrollIntoViewIfNeeded();
+  await capture('wait-alert-denied');
+});
+
+test('a medication without reminders', async ({ page, openApp, capture }) => {
+  await openApp();
+  await pressButton(page, /^Migraine/);
+  await pressButton(page, 'Reminders');
+  await capture('medication-reminders-empty');
+});

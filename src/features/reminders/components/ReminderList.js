@@ -1,0 +1,8 @@
+import sortBy from 'lodash/sortBy';
+
+import { ReminderCard } from 'features/reminders/components/ReminderCard';
+
+/** Sorted by time of day only, so that a card stays under the finger when it is switched. */
+export function ReminderList({ reminders }) {
+  return sortBy(reminders, 'time').map((reminder) => <ReminderCard key={reminder.id} reminder={reminder} />);
+}
