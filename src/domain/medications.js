@@ -2,6 +2,8 @@ import isEqual from 'lodash/isEqual';
 
 import { parseOrThrow } from 'domain/errors';
 import { removeEventsWhere } from 'domain/eventSeries';
+import { findGroupMember, listMedicationGroups } from 'domain/limitGroups/members';
+import { putGroupMember } from 'domain/limitGroups/transitions';
 import { addTombstone, findMedication, putRecord, requireMedication } from 'domain/records';
 import { medicationSchema } from 'domain/schemas';
 import { isStockLow, setStockCount } from 'domain/stock';
@@ -20,15 +22,32 @@ export function addMedication(data, { stock = null, ...fields }, environment) {
   return { data: nextData, medication: findMedication(nextData, id) };
 }
 
-/** Returns { data, medication }. changes holds only the edited fields. A new stock or unit is stored as a count. */
+/**
+ * Returns data with medication as a member of each group of previous, its earlier version or the product it replaces.
+ * amountsPerUnit holds new amounts by group id. Any other amount is kept only if it is still for the same unit.
+ */
+export function carryOverMemberships(data, { previous, medication, amountsPerUnit = {} }, environment) {
+  let nextData = data;
+  for (const group of listMedicationGroups(data, previous.id)) {
+    const keptAmount = medication.unit === previous.unit ? findGroupMember(group, previous.id).amountPerUnit : null;
+    const member = { medicationId: medication.id, amountPerUnit: amountsPerUnit[group.id] ?? keptAmount };
+    nextData = putGroupMember(nextData, group.id, member, environment);
+  }
+  return nextData;
+}
+
+/**
+ * Returns { data, medication }. changes holds only the edited fields, and optionally amountsPerUnit by group id, which
+ * recounts past doses. A new stock or unit is stored as a count.
+ */
 export function updateMedication(data, medicationId, changes, environment) {
   const previous = requireMedication(data, medicationId);
-  const { stock = previous.stock, ...fields } = changes;
+  const { stock = previous.stock, amountsPerUnit, ...fields } = changes;
   const medication = parseOrThrow(medicationSchema, { ...previous, ...fields });
 
-  let nextData = data;
+  let nextData = carryOverMemberships(data, { previous, medication, amountsPerUnit }, environment);
   if (!isEqual(medication, previous)) {
-    nextData = putRecord(data, 'medications', {
+    nextData = putRecord(nextData, 'medications', {
       ...medication,
       refillAlertSent: medication.refillAlertSent && isStockLow(medication),
       updatedAt: toTimestamp(environment.now),

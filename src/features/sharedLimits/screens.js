@@ -1,1 +1,4 @@
-export const SHARED_LIMIT_SCREENS = {};
+import { SharedLimitFormScreen } from 'features/sharedLimits/SharedLimitFormScreen';
+import { SharedLimitsScreen } from 'features/sharedLimits/SharedLimitsScreen';
+
+export const SHARED_LIMIT_SCREENS = { SharedLimits: SharedLimitsScreen, SharedLimitForm: SharedLimitFormScreen };

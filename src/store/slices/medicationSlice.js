@@ -1,4 +1,5 @@
 import { addMedication, deleteMedication, updateMedication } from 'domain/medications';
+import { replaceProduct } from 'domain/productReplacement';
 import { addRefill, setStockCount } from 'domain/stock';
 
 export function createMedicationSlice({ applyTransition }) {
@@ -6,6 +7,8 @@ export function createMedicationSlice({ applyTransition }) {
     addMedication: (fields) => applyTransition((data, environment) => addMedication(data, fields, environment)),
     updateMedication: (medicationId, changes) =>
       applyTransition((data, environment) => updateMedication(data, medicationId, changes, environment)),
+    replaceProduct: (medicationId, changes) =>
+      applyTransition((data, environment) => replaceProduct(data, medicationId, changes, environment)),
     deleteMedication: (medicationId) =>
       applyTransition((data, environment) => deleteMedication(data, medicationId, environment)),
     addRefill: (medicationId, amount) =>

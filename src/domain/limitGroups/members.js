@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+import { findLatestEvent } from 'domain/eventSeries';
+import { positiveQuantitySchema } from 'domain/schemas';
+import { getPluralUnit } from 'domain/units';
+import { roundAmount } from 'utils/numbers';
+
+export function findGroupMember(group, medicationId) {
+  return group.members.find((member) => member.medicationId === medicationId) ?? null;
+}
+
+export function listMedicationGroups(data, medicationId) {
+  return data.limitGroups.filter((group) => findGroupMember(group, medicationId));
+}
+
+/** Returns true if a change to the medication's strength or amountPerUnit could change how a group counts past doses. */
+export function isMemberWithDoses(data, medicationId) {
+  return (
+    listMedicationGroups(data, medicationId).length > 0 &&
+    findLatestEvent(data.doseEvents, 'medicationId', medicationId) !== null
+  );
+}
+
+/** Returns the schema of an amountPerUnit that a form requires. */
+export function createAmountPerUnitSchema(medicationUnit, groupUnit) {
+  return z.number(`Enter the ${getPluralUnit(groupUnit)} in one ${medicationUnit}.`).pipe(positiveQuantitySchema);
+}
+
+/** Returns true if the default amount of medication alone exceeds the dailyMax of group. Only forms reject this. */
+export function exceedsSharedMaximum(medication, amountPerUnit, group) {
+  const countedAmount = medication.defaultAmount * (amountPerUnit ?? (medication.unit === group.unit ? 1 : 0));
+  return group.dailyMax !== null && roundAmount(countedAmount) > group.dailyMax;
+}
