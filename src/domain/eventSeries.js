@@ -19,13 +19,27 @@ function findPartitionIndex(series, timestamp) {
   return sortedIndexBy(series.partitions, { month: getMonth(timestamp) }, (partition) => partition.month);
 }
 
+/** A Map, because an object with one id as the key of each event takes several times as long to build. */
+function indexEventsByField(events, field) {
+  const eventsByValue = new Map();
+  events.forEach((event) => {
+    const matches = eventsByValue.get(event[field]);
+    if (matches) {
+      matches.push(event);
+    } else {
+      eventsByValue.set(event[field], [event]);
+    }
+  });
+  return eventsByValue;
+}
+
 const getFieldIndexes = memoizeByReference(() => ({}));
 
 /** Returns the events of partition whose field equals value, from an index that is built at first use. */
 export function listPartitionEventsWhere(partition, field, value) {
   const indexes = getFieldIndexes(partition);
-  indexes[field] ??= groupBy(partition.events, (event) => event[field]);
-  return indexes[field][value] ?? [];
+  indexes[field] ??= indexEventsByField(partition.events, field);
+  return indexes[field].get(value) ?? [];
 }
 
 /** Events with equal timestamps keep their order. */
