@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { RELOAD_DELAY_MS } from 'contexts/ReloadContext';
 import { DARK_COLORS } from 'styles/theme';
 import { buildMedication } from 'test/builders';
 import {
+  advanceTime,
   changeDeviceSettings,
   launchApp,
   openTab,
@@ -32,11 +34,13 @@ it('applies the dark theme', async () => {
 });
 
 describe('after a change of time zone', () => {
-  it('reloads', async () => {
+  it('reloads after a delay', async () => {
     const { services } = await renderApp();
 
     await changeDeviceSettings(services, { timeZone: 'Europe/Berlin' });
+    expect(services.device.reloadCount).toBe(0);
 
+    await advanceTime(RELOAD_DELAY_MS);
     expect(services.device.reloadCount).toBe(1);
   });
 
@@ -45,9 +49,11 @@ describe('after a change of time zone', () => {
     await pressButton('Log Ibuprofen');
 
     await changeDeviceSettings(services, { timeZone: 'Europe/Berlin' });
+    await advanceTime(RELOAD_DELAY_MS);
     expect(services.device.reloadCount).toBe(0);
 
     await pressButton('Close');
+    await advanceTime(RELOAD_DELAY_MS);
     expect(services.device.reloadCount).toBe(1);
   });
 });

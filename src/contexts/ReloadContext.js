@@ -3,6 +3,9 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { useAppStore, useDeviceSetting, useServices } from 'contexts/AppContext';
 import { useMountCounter } from 'hooks/useMountCounter';
 
+/** On iOS, Notifee holds a "Mark as taken" press for a second after it opens the app. A reload would lose it. */
+export const RELOAD_DELAY_MS = 3000;
+
 const ReloadContext = createContext(null);
 
 /** Hermes keeps the time zone of its launch. After a change, this reloads the app once no write or form is open. */
@@ -18,13 +21,15 @@ export function ReloadProvider({ children }) {
       return undefined;
     }
     let isCancelled = false;
-    waitUntilIdle().then(() => {
+    const timer = setTimeout(async () => {
+      await waitUntilIdle();
       if (!isCancelled) {
         device.reloadApp();
       }
-    });
+    }, RELOAD_DELAY_MS);
     return () => {
       isCancelled = true;
+      clearTimeout(timer);
     };
   }, [shouldReload, waitUntilIdle, device]);
 
