@@ -17,7 +17,10 @@ function createWeightStyles(regular, semibold, bold = semibold) {
   return { regular: { fontFamily: regular }, semibold: { fontFamily: semibold }, bold: { fontFamily: bold } };
 }
 
-/** id is the stored fontFamily preference. widthFactor is the width of its text relative to Inter. */
+/**
+ * id is the stored fontFamily preference. widthFactor is the width of its text relative to Inter.
+ * sizeFactor scales a font whose glyphs are so large for their font size that a line would clip them.
+ */
 export const FONTS = [
   {
     id: DEFAULT_FONT_FAMILY,
@@ -35,7 +38,8 @@ export const FONTS = [
   {
     id: 'openDyslexic',
     name: 'OpenDyslexic',
-    widthFactor: 1.3,
+    widthFactor: 1.15,
+    sizeFactor: 0.85,
     weights: createWeightStyles('OpenDyslexicRegular', 'OpenDyslexicBold'),
   },
   {

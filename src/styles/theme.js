@@ -63,9 +63,9 @@ const TEXT_VARIANTS = {
 /** Rows stack when the window is narrower than this many points of default-size Inter. */
 const MIN_ROW_WIDTH = 300;
 
-function createTextStyle({ fontSize, lineHeight, weight, maxScale }, fontScale) {
+function createTextStyle({ fontSize, lineHeight, weight, maxScale }, { sizeFactor = 1 }, fontScale) {
   const factor = Math.min(1, maxScale / fontScale);
-  return { fontSize: fontSize * factor, lineHeight: lineHeight * factor, weight };
+  return { fontSize: fontSize * factor * sizeFactor, lineHeight: lineHeight * factor, weight };
 }
 
 export function createTheme({ isDark, fontFamily, fontScale, windowWidth }) {
@@ -83,7 +83,7 @@ export function createTheme({ isDark, fontFamily, fontScale, windowWidth }) {
     },
     font,
     fontScale,
-    typography: mapValues(TEXT_VARIANTS, (variant) => createTextStyle(variant, fontScale)),
+    typography: mapValues(TEXT_VARIANTS, (variant) => createTextStyle(variant, font, fontScale)),
     /** True when text is too large for side-by-side layout. */
     isStacked: windowWidth / (fontScale * font.widthFactor) < MIN_ROW_WIDTH,
   };

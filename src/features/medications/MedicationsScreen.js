@@ -1,5 +1,6 @@
 import { EmptyState, IconButton, ListCard, ListRow, TabScreen, Text } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
+import { useTheme } from 'contexts/ThemeContext';
 import { ExportPrompt } from 'features/backup/components/ExportPrompt';
 import { LogSheet } from 'features/doses/LogSheet';
 import { DoseTimeline } from 'features/medications/components/DoseTimeline';
@@ -48,15 +49,18 @@ export function MedicationsScreen({ navigation }) {
 }
 
 function MedicationList({ medications, onOpenLogSheet }) {
+  // With large text the timeline comes last, so that the first badge is on the screen without scrolling.
+  const { isStacked } = useTheme();
   return (
     <>
-      <DoseTimeline />
+      {!isStacked && <DoseTimeline />}
       {medications.map((medication) => (
         <MedicationCard key={medication.id} medication={medication} onOpenLogSheet={onOpenLogSheet} />
       ))}
       <Text variant="secondary" color="onSurfaceVariant" align="center">
         Hold Log to save your usual dose.
       </Text>
+      {isStacked && <DoseTimeline />}
     </>
   );
 }

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: 54,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
     overflow: 'hidden',
     userSelect: 'none',

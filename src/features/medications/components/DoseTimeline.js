@@ -8,13 +8,16 @@ import { useMedicationColor, useStyles, useTheme } from 'contexts/ThemeContext';
 import { getSymbolIcon } from 'domain/appearance';
 import { findMedication } from 'domain/records';
 import { listTimelineDoses, listTimelineMarkers, listTimelineTicks } from 'domain/timeline';
-import { createStyles, MARKER_SIZE, TICK_WIDTH } from 'features/medications/components/DoseTimeline.style';
+import { createStyles, MARKER_SIZE } from 'features/medications/components/DoseTimeline.style';
 import { selectData, selectNow } from 'store/selectors';
 import { SPACING } from 'styles/theme';
 import { formatCount } from 'utils/text';
 
+const NOW_LABEL_CLEARANCE = 42;
+
 export function DoseTimeline() {
   const navigation = useNavigation();
+  const { isStacked } = useTheme();
   const styles = useStyles(createStyles);
   const data = useAppStore(selectData);
   const now = useAppStore(selectNow);
@@ -24,9 +27,9 @@ export function DoseTimeline() {
 
   const doses = listTimelineDoses(data, now);
   const markers = listTimelineMarkers(doses, now, MARKER_SIZE / trackWidth);
-  const ticksClearOfNow = listTimelineTicks(now).filter(
-    ({ position }) => (1 - position) * trackWidth > TICK_WIDTH * 0.7,
-  );
+  const ticks = listTimelineTicks(now)
+    .filter((tick, index) => !isStacked || index % 2 === 0)
+    .filter(({ position }) => (1 - position) * trackWidth > NOW_LABEL_CLEARANCE);
   const countText = doses.length > 0 ? formatCount(doses.length, 'dose') : 'No doses';
 
   return (
@@ -56,7 +59,7 @@ export function DoseTimeline() {
         ))}
       </View>
       <View>
-        {ticksClearOfNow.map(({ time, position }) => (
+        {ticks.map(({ time, position }) => (
           <Text
             key={time}
             variant="fixed"

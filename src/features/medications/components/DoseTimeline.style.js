@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADII, SPACING } from 'styles/theme';
 
 export const MARKER_SIZE = 30;
-export const TICK_WIDTH = 60;
+const TICK_WIDTH = 60;
 
 export const createStyles = ({ colors }) =>
   StyleSheet.create({
