@@ -48,6 +48,11 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name="signDisplay"]', message: 'Hermes on iOS does not implement signDisplay.' },
+        {
+          selector:
+            'CallExpression:matches([callee.object.name="log"], [callee.name=/^log(Warning|Error)$/])[arguments.length>0][arguments.0.type!="Literal"]',
+          message: 'The technical log takes a string literal, so that no name or note can reach it.',
+        },
         { selector: 'BinaryExpression > Literal[value="web"]', message: 'Pass a fake from dev/index.js instead.' },
       ],
     },

@@ -6,6 +6,7 @@ import { DataControls } from './DataControls';
 import { DeviceControls } from './DeviceControls';
 import { DrugSearchControls } from './DrugSearchControls';
 import { NotificationControls } from './NotificationControls';
+import { NotificationTray } from './NotificationTray';
 import { TipControls } from './TipControls';
 
 export function DevPanel({ services, store, onRestart }) {
@@ -14,6 +15,7 @@ export function DevPanel({ services, store, onRestart }) {
 
   return (
     <>
+      <NotificationTray services={services} />
       {isOpen && (
         <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
           <DataControls {...controlProps} onRestart={onRestart} />

@@ -4,6 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { createAuthentication } from 'services/createAuthentication';
 import { createDevice } from 'services/createDevice';
 import { createHaptics } from 'services/createHaptics';
+import { createNotifeeScheduler } from 'services/createNotifeeScheduler';
+import { createRxNormDrugSearch } from 'services/createRxNormDrugSearch';
+import { createTipStore } from 'services/createTipStore';
 import { NativeDateTimePicker } from 'services/NativeDateTimePicker';
 import { readAppInfo } from 'services/readAppInfo';
 
@@ -16,5 +19,8 @@ export function createServices() {
     haptics: createHaptics(),
     authentication: createAuthentication(),
     DateTimePicker: NativeDateTimePicker,
+    drugSearch: createRxNormDrugSearch({ storage: AsyncStorage }),
+    notificationScheduler: createNotifeeScheduler(),
+    tipStore: createTipStore(),
   };
 }

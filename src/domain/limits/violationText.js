@@ -62,8 +62,15 @@ export function describeViolation(violation, { data, now, locale, isSpoken = fal
   return { title: getViolationTitle(violation), message };
 }
 
+/** Returns the title and message of each of violations as one text. options is that of describeViolation. */
+export function listViolationSentences(violations, options) {
+  return violations
+    .map((violation) => describeViolation(violation, options))
+    .map(({ title, message }) => `${title}. ${message}`);
+}
+
 /** Returns a sentence that names the limit behind the badge of status. */
-export function explainStatus({ blockingViolation, hasLimits, hasMixedUnits }, { now, locale }) {
+export function explainStatus({ blockingViolation, hasLimits, hasMixedUnits }, { now, locale, isSpoken = false }) {
   if (!hasLimits) {
     return 'No limits set';
   }
@@ -74,6 +81,6 @@ export function explainStatus({ blockingViolation, hasLimits, hasMixedUnits }, {
   const owner = group ? `Your ${group.name}` : 'Your';
   const endTime = formatEndTime(blockingViolation.endTime, now, locale);
   return type === 'minIntervalHours'
-    ? `${owner} ${formatNumber(limit)} h spacing ends at ${endTime}`
+    ? `${owner} ${formatNumber(limit)}${isSpoken ? '-hour' : ' h'} spacing ends at ${endTime}`
     : `${owner} limit of ${formatLimit(blockingViolation)} applies until ${endTime}`;
 }

@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { AppContext, useLocale } from 'contexts/AppContext';
 import { useToast } from 'contexts/ToastContext';
 import { formatDoseDayAndTime } from 'domain/doseText';
-import { describeViolation } from 'domain/limits/violationText';
+import { listViolationSentences } from 'domain/limits/violationText';
 import { findMedication, getDisplayName } from 'domain/records';
 import { formatAmount } from 'domain/units';
 import { useRunAction } from 'hooks/useRunAction';
@@ -24,9 +24,7 @@ export function useDoseActions() {
   function showLoggedToast({ dose, violations }) {
     const { data, now, deleteDose } = store.getState();
     const tone = violations.length > 0 ? 'warning' : 'success';
-    const warnings = violations
-      .map((violation) => describeViolation(violation, { data, now, locale }))
-      .map(({ title, message }) => `${title}. ${message}`);
+    const warnings = listViolationSentences(violations, { data, now, locale });
 
     services.haptics.playFeedback(tone);
     showToast({
