@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { IconTile } from 'components/ui';
+import { useAppStore, useLocale } from 'contexts/AppContext';
+import { describeStockEvent } from 'domain/history/historyText';
+import { getDisplayName } from 'domain/records';
+import { toSpokenText } from 'domain/units';
+import { CardSegment, EventSummary } from 'features/history/components/EventRow';
+import { selectMedication } from 'store/selectors';
+import { formatClockTime } from 'utils/timeFormat';
+
+const TILES_BY_REASON = {
+  refill: { icon: 'prescription-bottle', color: 'primary' },
+  adjust: { icon: 'clipboard-check', color: 'onSurfaceVariant' },
+};
+
+export function StockRow({ stockEvent, isFirst, isLast }) {
+  const medication = useAppStore((state) => selectMedication(state, stockEvent.medicationId));
+  const timeText = formatClockTime(Date.parse(stockEvent.at), useLocale());
+  const name = getDisplayName(medication);
+  const details = describeStockEvent(stockEvent, medication);
+  const tile = <IconTile isRound {...TILES_BY_REASON[stockEvent.reason]} />;
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <View accessible role="group" aria-label={[name, timeText, toSpokenText(details)].join(', ')}>
+        <EventSummary leading={tile} name={name} timeText={timeText} details={details} />
+      </View>
+    </CardSegment>
+  );
+}

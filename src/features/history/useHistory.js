@@ -1,0 +1,58 @@
+import { useDeferredValue, useState } from 'react';
+
+import { useAppStore } from 'contexts/AppContext';
+import { EMPTY_HISTORY_FILTER, getHistoryPage, HISTORY_PAGE_SIZE } from 'domain/history/historyPage';
+import { findMedication } from 'domain/records';
+import { listHistoryRows } from 'features/history/listHistoryRows';
+import { selectData, selectToday } from 'store/selectors';
+
+function createState(params, today) {
+  const { medicationId = null, day = today } = params ?? {};
+  const filter = { ...EMPTY_HISTORY_FILTER, medicationId, lastDay: day < today ? day : null };
+  return { params, filter, minEntryCount: HISTORY_PAGE_SIZE };
+}
+
+/** A deletion or an import can remove the selected medication. */
+function omitMissingMedication(filter, data) {
+  const isMissing = filter.medicationId !== null && !findMedication(data, filter.medicationId);
+  return isMissing ? { ...filter, medicationId: null } : filter;
+}
+
+/** The filter and the rows of the History tab. Each new params object, { medicationId?, day? }, resets the filter. */
+export function useHistory(params) {
+  const data = useAppStore(selectData);
+  const today = useAppStore(selectToday);
+  const [state, setState] = useState(() => createState(params, today));
+  if (state.params !== params) {
+    setState(createState(params, today));
+  }
+
+  // The controls show a change at once, and the rows follow in a render that the next keystroke can interrupt.
+  const deferredState = useDeferredValue(state);
+  const appliedFilter = omitMissingMedication(deferredState.filter, data);
+  const page = getHistoryPage(data, appliedFilter, { today, minEntryCount: deferredState.minEntryCount });
+
+  function updateFilter(changes) {
+    setState((current) => ({
+      ...current,
+      filter: { ...current.filter, ...changes },
+      minEntryCount: HISTORY_PAGE_SIZE,
+    }));
+  }
+
+  function loadMoreRows() {
+    if (page.hasMore && state === deferredState) {
+      setState((current) => ({ ...current, minEntryCount: page.entryCount + HISTORY_PAGE_SIZE }));
+    }
+  }
+
+  return {
+    filter: omitMissingMedication(state.filter, data),
+    /** The filter that produced rows. */
+    appliedFilter,
+    rows: listHistoryRows(page.days),
+    hasMoreRows: page.hasMore,
+    updateFilter,
+    loadMoreRows,
+  };
+}
