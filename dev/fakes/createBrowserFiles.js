@@ -20,8 +20,9 @@ export function createBrowserFiles() {
     ...files,
     async pickFile() {
       const file = await openFileChooser();
-      return file ? { fileName: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+      return file ? { uri: URL.createObjectURL(file), fileName: file.name, sizeBytes: file.size } : null;
     },
+    readPickedFile: async (uri) => (await fetch(uri)).text(),
     async shareText({ fileName, mimeType, text }) {
       await files.shareText({ fileName, mimeType, text });
       downloadFile({ uri: URL.createObjectURL(new Blob([text], { type: mimeType })), fileName });

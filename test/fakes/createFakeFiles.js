@@ -11,6 +11,7 @@ function countBytes(text) {
 export function createFakeFiles(initialBackups = []) {
   const backupTexts = new Map(initialBackups);
   const temporaryFileNames = new Set();
+  const pickedTextsByUri = new Map();
   const sharedFiles = [];
   let nextPickedFile = null;
   let shouldFail = () => false;
@@ -49,8 +50,10 @@ export function createFakeFiles(initialBackups = []) {
     }
     const { text, fileName = 'import.json', sizeBytes = countBytes(text) } = nextPickedFile;
     nextPickedFile = null;
+    const uri = `file:///picked/${pickedTextsByUri.size}`;
     temporaryFileNames.add(fileName);
-    return { fileName, sizeBytes, readText: injectFailures(() => text, 'readText') };
+    pickedTextsByUri.set(uri, text);
+    return { uri, fileName, sizeBytes };
   }
 
   const calls = {
@@ -68,6 +71,7 @@ export function createFakeFiles(initialBackups = []) {
     shareText: recordShare,
     shareFile: recordShare,
     pickFile,
+    readPickedFile: (uri) => pickedTextsByUri.get(uri),
     removeTemporaryFiles: () => temporaryFileNames.clear(),
   };
 

@@ -1,0 +1,94 @@
+import { requireNativeModule } from 'expo';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const BACKUP_DIRECTORY_NAME = 'Backups';
+const SHARE_DIRECTORY_NAME = 'Shared';
+/** In the cache directory. expo-document-picker writes the second, and expo-print the third. */
+const TEMPORARY_DIRECTORY_NAMES = [SHARE_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
+const TEMPORARY_EXTENSION = '.tmp';
+
+function createDirectory(parentDirectory, name) {
+  const directory = new Directory(parentDirectory, name);
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+function listBackupDirectory() {
+  const directory = new Directory(Paths.document, BACKUP_DIRECTORY_NAME);
+  return directory.exists ? directory.list() : [];
+}
+
+const getBackupFile = (fileName) => new File(Paths.document, BACKUP_DIRECTORY_NAME, fileName);
+const isTemporaryFile = (file) => file.name.endsWith(TEMPORARY_EXTENSION);
+
+/** Creates the adapter for the backup directory, the share sheet and the file picker. */
+export function createFiles() {
+  return {
+    async listBackups() {
+      return listBackupDirectory()
+        .filter((file) => !isTemporaryFile(file))
+        .map((file) => ({ fileName: file.name, sizeBytes: file.size }));
+    },
+
+    readBackup: async (fileName) => getBackupFile(fileName).text(),
+
+    /** Creates the whole file or none of it. Rejects if fileName exists. */
+    async writeBackup(fileName, text) {
+      const directory = createDirectory(Paths.document, BACKUP_DIRECTORY_NAME);
+      await requireNativeModule('Sincedose').excludeFromBackup(directory.uri);
+      // File.write is not atomic. A rename within one directory is.
+      const file = new File(directory, fileName + TEMPORARY_EXTENSION);
+      try {
+        file.write(text);
+        file.rename(fileName);
+      } catch (error) {
+        // On a full disk the partial file would leave no space for the next dose.
+        if (file.exists) {
+          file.delete();
+        }
+        throw error;
+      }
+    },
+
+    renameBackup: async (fileName, nextFileName) => getBackupFile(fileName).rename(nextFileName),
+
+    removeBackup: async (fileName) => getBackupFile(fileName).delete(),
+
+    /** Resolves when the share sheet closes, whether or not the user shared the file. */
+    async shareText({ fileName, mimeType, text }) {
+      const file = new File(createDirectory(Paths.cache, SHARE_DIRECTORY_NAME), fileName);
+      file.write(text);
+      await shareAsync(file.uri, { mimeType });
+    },
+
+    /** Moves the file at uri into the temporary directory, and shares it as shareText does. */
+    async shareFile({ uri, fileName, mimeType }) {
+      const file = new File(createDirectory(Paths.cache, SHARE_DIRECTORY_NAME), fileName);
+      await new File(uri).move(file, { overwrite: true });
+      await shareAsync(file.uri, { mimeType });
+    },
+
+    /** Resolves with { uri, fileName, sizeBytes } of a temporary copy, or with null if the user cancels. */
+    async pickFile() {
+      // Android providers may type JSON as application/octet-stream, and may omit the size.
+      const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      if (canceled) {
+        return null;
+      }
+      const [{ uri, name }] = assets;
+      return { uri, fileName: name, sizeBytes: new File(uri).size };
+    },
+
+    readPickedFile: async (uri) => new File(uri).text(),
+
+    async removeTemporaryFiles() {
+      const directories = TEMPORARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+      directories.filter((directory) => directory.exists).forEach((directory) => directory.delete());
+      listBackupDirectory()
+        .filter(isTemporaryFile)
+        .forEach((file) => file.delete());
+    },
+  };
+}
