@@ -1,6 +1,8 @@
 import once from 'lodash/once';
 
+import { createAppData } from 'domain/appData';
 import { UserFacingError } from 'domain/errors';
+import { readRecoveryPreferences } from 'store/backup/readRecoveryPreferences';
 import { createPersistence } from 'store/persistence/createPersistence';
 import { createTechnicalLog } from 'store/technicalLog';
 import { createTaskQueue } from 'utils/taskQueue';
@@ -16,19 +18,27 @@ export function createStoreContext({ services, getState, setState }) {
   const effects = [];
 
   /**
-   * Starts each effect with { trigger, previousData, data }, after its own earlier runs. Effects do not delay actions.
-   * trigger is 'launch', 'foreground', 'commit', or 'replace' for an import, a restore or an erase.
+   * Starts effect with { trigger, previousData, data }, after its own earlier runs. Effects do not delay actions.
+   * trigger is 'launch', 'foreground', 'commit', 'replace' (an import, a restore or the end of a recovery) or 'erase'.
    */
-  function runEffects(trigger, previousData = getState().data) {
+  function startEffect(effect, trigger, previousData = getState().data) {
     const { data, loadStatus } = getState();
-    if (loadStatus !== 'ready') {
-      return;
+    if (loadStatus === 'ready') {
+      effect.queue
+        .enqueueTask(() => effect.runEffect({ trigger, previousData, data }))
+        .catch(() => log.warn('Effect failed', { effectIndex: effects.indexOf(effect) }));
     }
-    effects.forEach(({ runEffect, queue }, effectIndex) => {
-      queue
-        .enqueueTask(() => runEffect({ trigger, previousData, data }))
-        .catch(() => log.warn('Effect failed', { effectIndex }));
-    });
+  }
+
+  function runEffects(trigger, previousData) {
+    effects.forEach((effect) => startEffect(effect, trigger, previousData));
+  }
+
+  /** Registers runEffect, and returns a function that starts it alone with a given trigger. */
+  function addEffect(runEffect) {
+    const effect = { runEffect, queue: createTaskQueue() };
+    effects.push(effect);
+    return (trigger) => startEffect(effect, trigger);
   }
 
   /** Reads storage into state. Call it inside the action queue. */
@@ -42,7 +52,8 @@ export function createStoreContext({ services, getState, setState }) {
       setState({ data, loadStatus: 'ready', now: Date.now() });
     } catch {
       log.error('Stored data could not be read');
-      setState({ loadStatus: 'recovery' });
+      const preferences = (await readRecoveryPreferences(services)) ?? getState().data.preferences;
+      setState({ data: createAppData({ preferences }), loadStatus: 'recovery' });
     }
     runEffects('launch');
   }
@@ -55,16 +66,16 @@ export function createStoreContext({ services, getState, setState }) {
     return actionQueue.enqueueTask(task);
   }
 
-  /** Stores data, then publishes it to state and effects. Call it inside the action queue. */
-  async function commitData(data, trigger) {
+  /** Stores data with writeData, then publishes it to state and effects. Call it inside the action queue. */
+  async function commitData(data, trigger, writeData = persistence.commitData) {
     const previousData = getState().data;
     try {
-      await persistence.commitData(data);
+      await writeData(data);
     } catch (error) {
       log.error('Commit failed');
       throw new UserFacingError(WRITE_FAILED_MESSAGE, { cause: error });
     }
-    setState({ data, now: Date.now() });
+    setState({ data, loadStatus: 'ready', now: Date.now() });
     runEffects(trigger, previousData);
   }
 
@@ -97,7 +108,7 @@ export function createStoreContext({ services, getState, setState }) {
     log,
     getState,
     setState,
-    addEffect: (runEffect) => effects.push({ runEffect, queue: createTaskQueue() }),
+    addEffect,
     runEffects,
     readStoredData,
     loadData,

@@ -1,18 +1,25 @@
+import chunk from 'lodash/chunk';
 import noop from 'lodash/noop';
 
 import { createAppData } from 'domain/appData';
 import {
   EMPTY_MANIFEST,
+  formatShardKey,
   listSegmentKeys,
   listStoredShardKeys,
   readManifest,
-  SHARD_KEY_PREFIX,
   writeManifest,
 } from 'store/persistence/manifest';
 import { assembleAppData, listChangedSegments, parseShard, serializeShards } from 'store/persistence/segments';
 
+/** A dose fits in one multiSet. An import takes several, so that it does not serialise everything in one JS task. */
+const MAX_SEGMENTS_PER_WRITE = 8;
+
+export const EMPTY_APP_DATA = createAppData();
+
 /** Creates atomic storage for app data on a key-value storage. The caller runs one call at a time, loadData first. */
 export function createPersistence({ storage, createId }) {
+  /** null on a fresh install and after a failed read. */
   let manifest = null;
   let committedData = null;
   let mayHaveOrphanKeys = true;
@@ -23,7 +30,7 @@ export function createPersistence({ storage, createId }) {
     if (!storedManifest && (await listStoredShardKeys(storage)).length > 0) {
       throw new Error('Shards exist without a manifest');
     }
-    committedData = assembleAppData(createAppData(), storedManifest ? await readSegments(storedManifest) : []);
+    committedData = assembleAppData(EMPTY_APP_DATA, storedManifest ? await readSegments(storedManifest) : []);
     manifest = storedManifest;
     return { data: committedData, isFreshInstall: storedManifest === null };
   }
@@ -45,37 +52,48 @@ export function createPersistence({ storage, createId }) {
       await writeManifest(storage, EMPTY_MANIFEST);
       manifest = EMPTY_MANIFEST;
     }
-    const { nextManifest, shardEntries, supersededKeys } = planCommit(data);
+    await commitChanges(manifest, committedData, data);
+  }
+
+  /** Like commitData, but it reuses nothing that is stored, and then removes every earlier shard but retainedKeys. */
+  async function overwriteData(data, retainedKeys = []) {
+    mayHaveOrphanKeys = true;
+    await commitChanges({ ...EMPTY_MANIFEST, retainedKeys }, EMPTY_APP_DATA, data);
+  }
+
+  /** Writes the segments in which data differs from baseData, which baseManifest describes. */
+  async function commitChanges(baseManifest, baseData, data) {
+    const changedSegments = listChangedSegments(baseData, data);
     const hadOrphanKeys = mayHaveOrphanKeys;
     mayHaveOrphanKeys = true;
-    if (shardEntries.length > 0) {
-      await storage.multiSet(shardEntries);
-    }
-    await replaceManifest(nextManifest);
+    const segments = await writeSegments(baseManifest.segments, changedSegments);
+    await replaceManifest({ ...baseManifest, segments });
     committedData = data;
+    const supersededKeys = changedSegments.flatMap(({ name }) => baseManifest.segments[name] ?? []);
     // The commit has succeeded. If cleanup fails, the next commit finds these keys as orphans.
     await removeUnusedKeys(hadOrphanKeys, supersededKeys).catch(noop);
   }
 
-  function planCommit(data) {
+  /** Writes changedSegments under new keys, and resolves with the keys of every segment by name. */
+  async function writeSegments(previousKeysByName, changedSegments) {
     const commitId = createId();
-    const segments = { ...manifest.segments };
-    const shardEntries = [];
-    const supersededKeys = [];
-    for (const { name, records } of listChangedSegments(committedData, data)) {
-      const entries = serializeShards(records).map((json, index) => [
-        `${SHARD_KEY_PREFIX}${name}:${commitId}:${index}`,
-        json,
-      ]);
-      supersededKeys.push(...(segments[name] ?? []));
-      shardEntries.push(...entries);
-      if (entries.length > 0) {
-        segments[name] = entries.map(([key]) => key);
-      } else {
-        delete segments[name];
+    const keysByName = { ...previousKeysByName };
+    for (const segments of chunk(changedSegments, MAX_SEGMENTS_PER_WRITE)) {
+      const shardEntries = [];
+      for (const { name, records } of segments) {
+        const entries = serializeShards(records).map((json, index) => [formatShardKey(name, commitId, index), json]);
+        shardEntries.push(...entries);
+        if (entries.length > 0) {
+          keysByName[name] = entries.map(([key]) => key);
+        } else {
+          delete keysByName[name];
+        }
+      }
+      if (shardEntries.length > 0) {
+        await storage.multiSet(shardEntries);
       }
     }
-    return { nextManifest: { ...manifest, segments }, shardEntries, supersededKeys };
+    return keysByName;
   }
 
   async function replaceManifest(nextManifest) {
@@ -83,7 +101,9 @@ export function createPersistence({ storage, createId }) {
       await writeManifest(storage, nextManifest);
     } catch (error) {
       // iOS keeps a value in its memory cache even if the write failed.
-      await writeManifest(storage, manifest).catch(noop);
+      if (manifest !== null) {
+        await writeManifest(storage, manifest).catch(noop);
+      }
       throw error;
     }
     manifest = nextManifest;
@@ -102,5 +122,5 @@ export function createPersistence({ storage, createId }) {
     mayHaveOrphanKeys = false;
   }
 
-  return { loadData, commitData };
+  return { loadData, commitData, overwriteData };
 }

@@ -26,6 +26,14 @@ export function writeManifest(storage, manifest) {
   return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
 }
 
+export function formatShardKey(segmentName, commitId, shardIndex) {
+  return `${SHARD_KEY_PREFIX}${segmentName}:${commitId}:${shardIndex}`;
+}
+
+export function getShardCollectionName(shardKey) {
+  return shardKey.slice(SHARD_KEY_PREFIX.length).split(/[/:]/)[0];
+}
+
 export function listSegmentKeys(manifest) {
   return Object.values(manifest.segments).flat();
 }

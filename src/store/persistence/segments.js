@@ -44,13 +44,18 @@ export function assembleAppData(emptyData, segments) {
   return data;
 }
 
+function fitsInShard(json) {
+  // A UTF-16 code unit is at most 3 bytes in UTF-8, so most shards need no encoding.
+  return json.length * 3 <= MAX_SHARD_BYTES || new TextEncoder().encode(json).length <= MAX_SHARD_BYTES;
+}
+
 /** Returns records as JSON arrays of at most MAX_SHARD_BYTES each. */
 export function serializeShards(records) {
   if (records.length === 0) {
     return [];
   }
   const json = JSON.stringify(records);
-  if (records.length === 1 || new TextEncoder().encode(json).length <= MAX_SHARD_BYTES) {
+  if (records.length === 1 || fitsInShard(json)) {
     return [json];
   }
   const middleIndex = Math.ceil(records.length / 2);
