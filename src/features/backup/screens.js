@@ -1,1 +1,4 @@
-export const BACKUP_SCREENS = {};
+import { BackupsScreen } from 'features/backup/BackupsScreen';
+import { ImportScreen } from 'features/backup/ImportScreen';
+
+export const BACKUP_SCREENS = { Backups: BackupsScreen, Import: ImportScreen };

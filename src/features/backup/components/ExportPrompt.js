@@ -1,3 +1,26 @@
+import { Banner } from 'components/ui';
+import { useAppStore } from 'contexts/AppContext';
+import { shouldPromptExport } from 'domain/backup/exportPrompt';
+import { useExport } from 'features/backup/useFileActions';
+import { useRunAction } from 'hooks/useRunAction';
+
 export function ExportPrompt() {
-  return null;
+  const isVisible = useAppStore((state) => shouldPromptExport(state.data, state.now));
+  const dismissExportPrompt = useAppStore((state) => state.dismissExportPrompt);
+  const runAction = useRunAction();
+  const { exportData, isExporting } = useExport();
+
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="success"
+      icon="file-export"
+      title="Keep a copy of your history"
+      message="Over a month of doses is only on this phone. If you lose it, they go with it."
+      action={{ label: isExporting ? 'Preparing your file…' : 'Export now', onPress: exportData }}
+      onDismiss={() => runAction(dismissExportPrompt)}
+    />
+  );
 }
