@@ -1,0 +1,56 @@
+const { writeFile } = require('node:fs/promises');
+const path = require('node:path');
+
+const { CodeGenerator, IOSConfig, withAppDelegate, withPlugins, withXcodeProject } = require('expo/config-plugins');
+
+const { buildVoiceBundle } = require('./buildVoiceBundle');
+const { listSwiftFiles } = require('./listSwiftFiles');
+
+// Xcode extracts App Shortcuts only from the app target, so the intents cannot be in the local module.
+function withIntentSources(config) {
+  return withXcodeProject(config, (modConfig) => {
+    const { projectRoot, projectName } = modConfig.modRequest;
+    for (const filepath of listSwiftFiles(projectRoot, 'targets/siri')) {
+      IOSConfig.XcodeUtils.addBuildSourceFileToGroup({
+        filepath,
+        groupName: projectName,
+        project: modConfig.modResults,
+      });
+    }
+    return modConfig;
+  });
+}
+
+function withVoiceBundle(config) {
+  return withXcodeProject(config, async (modConfig) => {
+    const { platformProjectRoot, projectName } = modConfig.modRequest;
+    const filepath = `${projectName}/voice.jsbundle`;
+    await writeFile(path.join(platformProjectRoot, filepath), buildVoiceBundle());
+    IOSConfig.XcodeUtils.addResourceFileToGroup({
+      filepath,
+      groupName: projectName,
+      project: modConfig.modResults,
+      isBuildFile: true,
+    });
+    return modConfig;
+  });
+}
+
+function withPhraseUpdates(config) {
+  return withAppDelegate(config, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: modConfig.modResults.contents,
+      newSrc: '    SincedoseShortcuts.startUpdatingPhrases()',
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      tag: 'sincedose-siri',
+      comment: '//',
+    }).contents;
+    return modConfig;
+  });
+}
+
+/** Adds the App Intents of targets/siri, and the voice bundle that answers them, to the iOS app. */
+module.exports = function withSiri(config) {
+  return withPlugins(config, [withIntentSources, withVoiceBundle, withPhraseUpdates]);
+};
