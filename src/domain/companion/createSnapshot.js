@@ -1,0 +1,124 @@
+// docs/voice-and-watch.md defines the snapshot. Fields are listed one by one, so that no note can enter it.
+
+import keyBy from 'lodash/keyBy';
+import pick from 'lodash/pick';
+
+import { findNearestColor } from 'domain/appearance';
+import { hasSameDefinitions, listChangedDoses } from 'domain/companion/dataChanges';
+import { SNAPSHOT_VERSION } from 'domain/companion/readSnapshot';
+import { listStatusPeriods } from 'domain/companion/statusPeriods';
+import { listEventsWhere, listLatestEvents } from 'domain/eventSeries';
+import { getLookbackMs, listScopes } from 'domain/limits/scopes';
+import { getMedicationStatus } from 'domain/limits/status';
+import { findMedication, getDisplayName } from 'domain/records';
+import { getWaitAlertId } from 'domain/reminders/waitAlerts';
+import { formatAmount } from 'domain/units';
+import { DAY_MS } from 'utils/time';
+
+const LIMIT_FIELDS = ['unit', 'minIntervalHours', 'dailyMax', 'maxDosesPer24Hours', 'maxDaysPer30Days'];
+const GROUP_FIELDS = ['id', 'name', 'members', ...LIMIT_FIELDS];
+const MEDICATION_FIELDS = [
+  'id',
+  'clinicalName',
+  'nickname',
+  'archived',
+  'defaultAmount',
+  'maxDoseAmount',
+  'replacedMedicationIds',
+  ...LIMIT_FIELDS,
+];
+/** Covers every dose that counts as today's, whatever its UTC offset and the phone's. */
+const MIN_LOOKBACK_MS = 3 * DAY_MS;
+
+function listAffectingIds(data, medication) {
+  const members = listScopes(data, medication).flatMap((scope) => scope.members);
+  return [...new Set(members.map((member) => member.medication.id))];
+}
+
+/** Returns, by medication id, how far back a limit or total of activeMedications reads. Archived members are included. */
+function getLookbacksById(data, activeMedications) {
+  const lookbacksById = new Map();
+  for (const scope of activeMedications.flatMap((medication) => listScopes(data, medication))) {
+    for (const { medication } of scope.members) {
+      const earlierLookbackMs = lookbacksById.get(medication.id) ?? MIN_LOOKBACK_MS;
+      lookbacksById.set(medication.id, Math.max(earlierLookbackMs, getLookbackMs(scope.limits)));
+    }
+  }
+  return lookbacksById;
+}
+
+function createVoiceDose({ id, medicationId, amount, unit, takenAt, utcOffsetMinutes }) {
+  return { id, medicationId, amount, unit, takenAt, utcOffsetMinutes };
+}
+
+/** Its doses are those from startTime on or, if there are none, the last one. */
+function createVoiceMedication(data, medication, startTime) {
+  const recentDoses = listEventsWhere(data.doseEvents, 'medicationId', medication.id, { startTime });
+  const doses =
+    recentDoses.length > 0 ? recentDoses : listLatestEvents(data.doseEvents, 'medicationId', medication.id, 1);
+  return { ...pick(medication, MEDICATION_FIELDS), doses: doses.map(createVoiceDose) };
+}
+
+function createWatchMedication(data, medication, now) {
+  const { lastDose } = getMedicationStatus(data, medication, now);
+  return {
+    id: medication.id,
+    name: getDisplayName(medication),
+    colorHex: findNearestColor(medication.colorHex).dark,
+    amount: medication.defaultAmount,
+    unit: medication.unit,
+    amountText: formatAmount(medication.defaultAmount, medication.unit),
+    lastDoseTime: lastDose && Date.parse(lastDose.takenAt),
+    affectedByIds: listAffectingIds(data, medication),
+    periods: listStatusPeriods(data, medication, now),
+  };
+}
+
+/** Returns, by medication id, the ids of the wait alerts that a dose of that medication makes wrong. */
+function groupWaitAlertIds(data) {
+  const alertIds = {};
+  for (const medication of data.medications.filter(({ waitAlertEnabled }) => waitAlertEnabled)) {
+    for (const id of listAffectingIds(data, medication)) {
+      alertIds[id] = [...(alertIds[id] ?? []), getWaitAlertId(medication.id)];
+    }
+  }
+  return alertIds;
+}
+
+/** Returns the watch and voice medications of previous.snapshot that are still valid for data, by id. */
+function getReusableItems(previous, data) {
+  if (!previous || !hasSameDefinitions(previous.data, data)) {
+    return { watch: {}, voice: {} };
+  }
+  const changedIds = new Set(listChangedDoses(previous.data, data).map((dose) => dose.medicationId));
+  const isUnchanged = (id) => !changedIds.has(id);
+  const watchItems = previous.snapshot.watchMedications.filter(({ affectedByIds }) => affectedByIds.every(isUnchanged));
+  const voiceItems = previous.snapshot.voice.medications.filter(({ id }) => isUnchanged(id));
+  return { watch: keyBy(watchItems, 'id'), voice: keyBy(voiceItems, 'id') };
+}
+
+/** previous is an earlier { data, snapshot }. It makes the snapshot after a dose cheaper, and changes no answer. */
+export function createSnapshot(data, { now, locale, processedIds, previous = null }) {
+  const reusable = getReusableItems(previous, data);
+  const activeMedications = data.medications.filter(({ archived }) => !archived);
+  const watchMedications = activeMedications.map(
+    (medication) => reusable.watch[medication.id] ?? createWatchMedication(data, medication, now),
+  );
+  const voiceMedications = [...getLookbacksById(data, activeMedications)].map(
+    ([id, lookbackMs]) => reusable.voice[id] ?? createVoiceMedication(data, findMedication(data, id), now - lookbackMs),
+  );
+
+  return {
+    version: SNAPSHOT_VERSION,
+    publishedTime: now,
+    processedIds,
+    watchMedications,
+    phraseMedications: data.preferences.appLockEnabled ? [] : watchMedications.map(({ id, name }) => ({ id, name })),
+    waitAlertIds: groupWaitAlertIds(data),
+    voice: {
+      locale,
+      medications: voiceMedications,
+      limitGroups: data.limitGroups.map((group) => pick(group, GROUP_FIELDS)),
+    },
+  };
+}
