@@ -13,6 +13,7 @@ import { ThemeProvider, useTheme } from 'contexts/ThemeContext';
 import { ToastProvider } from 'contexts/ToastContext';
 import { AppLock } from 'features/appLock/AppLock';
 import { RecoveryScreen } from 'features/backup/RecoveryScreen';
+import { useDailyBackup } from 'features/backup/useDailyBackup';
 import { WelcomeScreen } from 'features/welcome/WelcomeScreen';
 import { useAppLifecycle } from 'hooks/useAppLifecycle';
 import { RootNavigator } from 'navigation/RootNavigator';
@@ -40,10 +41,15 @@ function LoadedApp() {
   const { theme: themePreference } = useAppStore(selectPreferences);
   const logError = useAppStore((state) => state.logError);
   const isDataLoaded = useAppStore((state) => state.loadStatus !== 'loading');
+  // A recovery can reveal that app lock is on. The change of this key remounts AppLock, which then starts locked.
+  const isLockUnknown = useAppStore(
+    (state) => state.loadStatus === 'recovery' && !state.data.preferences.appLockEnabled,
+  );
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const isLoaded = isDataLoaded && (areFontsLoaded || fontError !== null);
 
   useAppLifecycle();
+  useDailyBackup();
   useEffect(() => {
     device.setAppearance({ theme: themePreference, backgroundColor: colors.background });
   }, [device, themePreference, colors.background]);
@@ -60,7 +66,7 @@ function LoadedApp() {
     <ErrorBoundary onError={() => logError('A screen failed to render')}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <ReloadProvider>
-        <AppLock>
+        <AppLock key={isLockUnknown}>
           <ToastProvider>
             <ModalCountProvider>
               <CurrentFlow />

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { createAuthentication } from 'services/createAuthentication';
 import { createDevice } from 'services/createDevice';
+import { createFiles } from 'services/createFiles';
 import { createHaptics } from 'services/createHaptics';
 import { createNotifeeScheduler } from 'services/createNotifeeScheduler';
 import { createRxNormDrugSearch } from 'services/createRxNormDrugSearch';
@@ -21,6 +22,7 @@ export function createServices() {
     DateTimePicker: NativeDateTimePicker,
     drugSearch: createRxNormDrugSearch({ storage: AsyncStorage }),
     notificationScheduler: createNotifeeScheduler(),
+    files: createFiles(),
     tipStore: createTipStore(),
   };
 }
