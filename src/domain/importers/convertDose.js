@@ -18,7 +18,8 @@ export function convertDose(draft, medicationOriginalUnit, { sourceName, exportT
   const isAmountReplaced = !isValidQuantity(quantity);
   const { amount, unit, originalUnit } = isAmountReplaced ? ONE_DOSE : quantity;
   const isUnitReplaced = originalUnit !== null && originalUnit !== medicationOriginalUnit;
-  const isTextKept = quantity.text && (isAmountReplaced || isUnitReplaced || quantity.hasUnreadText);
+  const hasUnreadText = !isAmountReplaced && quantity.hasUnreadText;
+  const isTextKept = quantity.text && (isAmountReplaced || isUnitReplaced || hasUnreadText);
   const note = [isTextKept && `Amount in ${sourceName}: ${quantity.text}`, ...draft.noteLines]
     .filter(Boolean)
     .join('\n');
@@ -39,6 +40,6 @@ export function convertDose(draft, medicationOriginalUnit, { sourceName, exportT
       indication: draft.indication ?? null,
       reliefRating: draft.reliefRating ?? null,
     },
-    changes: { isAmountReplaced, isUnitReplaced, isNoteShortened: note.length > MAX_NOTE_LENGTH },
+    changes: { isAmountReplaced, isUnitReplaced, hasUnreadText, isNoteShortened: note.length > MAX_NOTE_LENGTH },
   };
 }

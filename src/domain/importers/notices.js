@@ -8,8 +8,11 @@ const MAX_LISTED_NAME_COUNT = 5;
 const DOSE_NOTICES = {
   isSkipped: (doses) => `${doses} without a valid time will be left out.`,
   isAmountReplaced: (doses) =>
-    `${doses} with a missing or unclear amount will show as “1 dose”, with any original text in the note.`,
-  isUnitReplaced: (doses) => `${doses} in a unit that Sincedose lacks will use “unit”, with the original in the note.`,
+    `The amount of ${doses} is missing or unclear. It will show as “1 dose”, with any original text in the note.`,
+  isUnitReplaced: (doses) =>
+    `${doses} with a missing or unknown unit will show in “units”, with the original in the note.`,
+  hasUnreadText: (doses) =>
+    `${doses} with extra text in the amount will use the first number, with the full text in the note.`,
   isNoteShortened: (doses) => `The note on ${doses} will be cut to ${MAX_NOTE_LENGTH} characters.`,
 };
 
@@ -19,7 +22,8 @@ const MEDICATION_NOTICES = {
     `${names}: a limit or stock figure is outside what Sincedose accepts. It will be kept in the notes, and not checked.`,
   isUnnamed: (names) => `${names}: the file gives no name. You can add one after the import.`,
   isDeleted: (names, sourceName) => `${names}: not in your ${sourceName} list, so will be added as archived.`,
-  isUnitReplaced: (names) => `${names}: the unit will be “unit”, with the original in the notes.`,
+  isUnitReplaced: (names) => `${names}: amounts will show in “units”, with the original unit in the notes.`,
+  isUnitMissing: (names) => `${names}: the file gives no unit, so amounts will show in “units”.`,
   isUsualDoseFromHistory: (names) =>
     `${names}: the usual dose will be the amount you logged most often. Check it before you log.`,
   isUsualDoseUnknown: (names) => `${names}: no usual dose could be read, so it will show as 1. Set it before you log.`,
@@ -28,7 +32,7 @@ const MEDICATION_NOTICES = {
 };
 
 /** Returns "a and b", or "a, b, c, d, e and 2 more". */
-export function formatNames(names) {
+function formatNames(names) {
   const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
   return formatList(omittedCount > 0 ? [...names.slice(0, MAX_LISTED_NAME_COUNT), `${omittedCount} more`] : names);
 }

@@ -1,5 +1,6 @@
 // A quantity is an amount as the other app held it: { amount, unit, originalUnit, text, hasUnreadText }.
-// amount is null if it could not be read. originalUnit is set if unit is a substitute for one that this app lacks.
+// amount is null if it could not be read.
+// originalUnit is null unless unit is a substitute. It is then the name that this app lacks, or '' if none was given.
 // text is the original wording, and hasUnreadText is true if it says more than amount and unit do.
 
 import groupBy from 'lodash/groupBy';
@@ -12,7 +13,7 @@ export const ONE_DOSE = { amount: 1, unit: 'dose', originalUnit: null };
 
 /** Returns { unit, originalUnit } for the other app's unitName. knownUnit is this app's name for it, if it has one. */
 export function createUnitFields(knownUnit, unitName) {
-  return knownUnit ? { unit: knownUnit, originalUnit: null } : { unit: 'unit', originalUnit: unitName || null };
+  return knownUnit ? { unit: knownUnit, originalUnit: null } : { unit: 'unit', originalUnit: unitName };
 }
 
 export function isValidQuantity({ amount }) {

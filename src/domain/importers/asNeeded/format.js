@@ -13,19 +13,18 @@ import { deriveId } from 'domain/importers/identity';
 import { formatCount } from 'utils/text';
 
 /** Holds the doses whose event embeds no medication. */
-const PLACEHOLDER_MEDICATION = medicationSchema.parse({ id: deriveId(['asNeeded', 'placeholder']) });
+const PLACEHOLDER_MEDICATION = { id: deriveId(['asNeeded', 'placeholder']) };
 
 function getEventMedication(event) {
   return event.medication ?? PLACEHOLDER_MEDICATION;
 }
 
 function readDose(event) {
-  const medication = getEventMedication(event);
   return {
     id: event.id,
-    medicationId: medication.id,
+    medicationId: getEventMedication(event).id,
     time: Date.parse(event.date),
-    quantity: readQuantity(event.dose?.amount ?? null, event.dose?.unit || medication.prescribedUnit),
+    quantity: readQuantity(event.dose?.amount ?? null, event.dose?.unit ?? ''),
     ...readNote(event.note),
   };
 }
@@ -54,8 +53,7 @@ function readDraft(backup) {
     exportTime: Date.parse(backup.exportDate),
     medications: [
       ...backup.medications.map((medication) => readMedication(medication, profiles[medication.id])),
-      // An embedded copy holds the stock at the time of its event, not at the time of the export.
-      ...deletedMedications.map((medication) => ({ ...readMedication(medication), stock: null, isDeleted: true })),
+      ...deletedMedications.map((copy) => ({ ...readMedication(medicationSchema.parse(copy)), isDeleted: true })),
     ],
     doses: doseEvents.map(readDose),
     notices: listNotices(backup, otherEvents),

@@ -1,22 +1,18 @@
-// MedTimer exports no medicine ids, so a medication's id derives from its name.
+// MedTimer exports no medicine ids, so a medication's id derives from its normalized name.
+
+import memoize from 'lodash/memoize';
 
 import { deriveId } from 'domain/importers/identity';
 import { readMedication } from 'domain/importers/medTimer/readMedication';
+import { normalizeText } from 'utils/text';
 
 const MANUAL_REMINDER_ID = -1;
-
-/** Removes the day of a cycle, as in "Prednisolone (2/21)". */
-export function removeCycleSuffix(medicineName) {
-  return medicineName.replace(/ \(\d+\/\d+\)$/, '');
-}
-
-function deriveMedicationId(name, namesakeIndex) {
-  return deriveId(['medTimer', 'medicine', name, namesakeIndex]);
-}
+/** The day of a cycle, as in "Prednisolone (2/21)". */
+const CYCLE_SUFFIX_PATTERN = / \(\d+\/\d+\)$/;
 
 /**
- * Indexes the entries of medicines.list. resolveEvent(event) returns { medication, unitName, isAmbiguous }, and adds a
- * deleted medication to `medications` if the event matches no entry. isAmbiguous means that several entries match.
+ * Indexes the entries of medicines.list. resolveEvent(event) returns { medication, unitName, isRenamed, isAmbiguous },
+ * and appends a deleted medication to `medications` if the event matches no entry.
  */
 export function createMedicineIndex(entries) {
   const medications = [];
@@ -24,9 +20,10 @@ export function createMedicineIndex(entries) {
   const matchByReminderId = new Map();
 
   function addMedication(name, unitName, createDraft) {
-    const namesakes = matchesByName.get(name) ?? [];
-    const match = { medication: createDraft(deriveMedicationId(name, namesakes.length)), unitName };
-    matchesByName.set(name, [...namesakes, match]);
+    const key = normalizeText(name);
+    const earlierMatches = matchesByName.get(key) ?? [];
+    const match = { medication: createDraft(deriveId(['medTimer', 'medicine', key, earlierMatches.length])), unitName };
+    matchesByName.set(key, [...earlierMatches, match]);
     medications.push(match.medication);
     return match;
   }
@@ -39,25 +36,26 @@ export function createMedicineIndex(entries) {
   });
   const listedNames = new Set(matchesByName.keys());
 
-  /** A strength such as "Co-codamol (8/500)" looks like a cycle suffix, which MedTimer never adds to a manual dose. */
-  function getLookupName({ medicineName, reminderId }) {
-    if (listedNames.has(medicineName)) {
-      return medicineName;
-    }
-    const baseName = removeCycleSuffix(medicineName);
-    return listedNames.has(baseName) || reminderId !== MANUAL_REMINDER_ID ? baseName : medicineName;
-  }
-
-  function resolveByName(name) {
-    if (!matchesByName.has(name)) {
+  function resolveName(name) {
+    if (!matchesByName.has(normalizeText(name))) {
       addMedication(name, '', (id) => ({ id, clinicalName: name, usualQuantities: [], isDeleted: true }));
     }
-    const matches = matchesByName.get(name);
+    const matches = matchesByName.get(normalizeText(name));
     return { ...matches[0], isAmbiguous: matches.length > 1 };
   }
 
-  return {
-    medications,
-    resolveEvent: (event) => matchByReminderId.get(event.reminderId) ?? resolveByName(getLookupName(event)),
-  };
+  function resolveEvent({ medicineName, reminderId }) {
+    const baseName = medicineName.replace(CYCLE_SUFFIX_PATTERN, '');
+    const names = [medicineName, baseName];
+    const match = matchByReminderId.get(reminderId);
+    if (match) {
+      const hasCurrentName = names.map(normalizeText).includes(normalizeText(match.medication.clinicalName));
+      return { ...match, isRenamed: medicineName !== '' && !hasCurrentName };
+    }
+    // A strength, as in "Co-codamol (8/500)", looks like a cycle suffix, which MedTimer never adds to a manual dose.
+    const unlistedName = reminderId === MANUAL_REMINDER_ID ? medicineName : baseName;
+    return resolveName(names.find((name) => listedNames.has(normalizeText(name))) ?? unlistedName);
+  }
+
+  return { medications, resolveEvent: memoize(resolveEvent, (event) => `${event.reminderId} ${event.medicineName}`) };
 }

@@ -7,7 +7,7 @@ import partition from 'lodash/partition';
 
 import { UserFacingError } from 'domain/errors';
 import { createEventIdFactory } from 'domain/importers/identity';
-import { createMedicineIndex, removeCycleSuffix } from 'domain/importers/medTimer/createMedicineIndex';
+import { createMedicineIndex } from 'domain/importers/medTimer/createMedicineIndex';
 import { readQuantity } from 'domain/importers/medTimer/readQuantity';
 import { backupSchema } from 'domain/importers/medTimer/schema';
 import { formatCount } from 'utils/text';
@@ -29,13 +29,11 @@ function readDoses(takenEvents, medicineIndex) {
   const readCachedQuantity = memoize(readQuantity, (text, unitName) => JSON.stringify([text, unitName]));
 
   return takenEvents.map((event) => {
-    const { medication, unitName, isAmbiguous } = medicineIndex.resolveEvent(event);
-    const baseName = removeCycleSuffix(event.medicineName);
-    const isRenamed = baseName !== '' && ![event.medicineName, baseName].includes(medication.clinicalName);
+    const { medication, unitName, isRenamed, isAmbiguous } = medicineIndex.resolveEvent(event);
     // remindedTimestamp stays the same when the user corrects the time at which the dose was taken.
     const idSeconds = event.remindedTimestamp > 0 ? event.remindedTimestamp : event.processedTimestamp;
     return {
-      id: deriveEventId(['medTimer', 'event', baseName, event.reminderId], idSeconds),
+      id: deriveEventId(['medTimer', 'event', event.medicineName, event.reminderId], idSeconds),
       medicationId: medication.id,
       time: getTakenSeconds(event) * 1000,
       quantity: readCachedQuantity(event.amount, event.stockUnit || unitName),

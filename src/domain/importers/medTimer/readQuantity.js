@@ -10,6 +10,8 @@ const AMOUNT_PATTERN = new RegExp(
 );
 /** Between two numbers, these make a range, a product or a schedule: "1-2", "2 x 500 mg", "1-0-1". */
 const OPERATOR_PATTERN = /^([-–—~+*x×:]|to|or|and|bis|oder|à|ou)$/i;
+/** "8/500" is the strength of a combination, not a fraction. */
+const COMBINATION_PATTERN = /\/ ?\d{2}/;
 
 export function readUnit(unitName) {
   return createUnitFields(findUnit(unitName), unitName);
@@ -28,7 +30,7 @@ export function readQuantity(text, defaultUnitName) {
     return { amount: null, text };
   }
   const [prefix, numberText, words, suffix] = match.slice(1).map((part) => part.trim());
-  if (prefix === '-' || (suffix && OPERATOR_PATTERN.test(words))) {
+  if (prefix === '-' || COMBINATION_PATTERN.test(numberText) || (suffix && OPERATOR_PATTERN.test(words))) {
     return { amount: null, text };
   }
 
