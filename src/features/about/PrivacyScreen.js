@@ -7,11 +7,7 @@ import { PRIVACY_SECTIONS } from 'features/about/privacySections';
 export function PrivacyScreen() {
   return (
     <StackScreen title="Privacy">
-      <HeroCard
-        graphic={<IconTile isRound icon="lock" size={64} />}
-        title="Yours alone"
-        message="No account, server, ads, analytics or tracking."
-      />
+      <HeroCard icon="lock" title="Yours alone" message="No account, server, ads, analytics or tracking." />
       {PRIVACY_SECTIONS.map(({ title, topics }) => (
         <Section key={title} title={title}>
           <ListCard>

@@ -1,3 +1,31 @@
+import { Platform } from 'react-native';
+
+const WATCH_TEXT =
+  'The watch app gets names, usual doses, last dose times and badges over the local link, and never notes.';
+
+const IOS_TOPICS = [
+  {
+    icon: 'microphone',
+    title: 'Siri and dictation',
+    text: 'They handle what you say and the app’s answers, and may send them to Apple. Unless app lock is on, Siri is also given your medication names, so that it can recognise them.',
+  },
+  { icon: 'clock', title: 'Apple Watch', text: WATCH_TEXT },
+  {
+    icon: 'heart',
+    title: 'Tips',
+    text: 'The App Store supplies the prices and takes the payment. It gets none of your records.',
+  },
+];
+
+const ANDROID_TOPICS = [
+  {
+    icon: 'microphone',
+    title: 'Voice',
+    text: 'Your assistant or your keyboard’s dictation handles what you say, and may send it to its maker.',
+  },
+  { icon: 'clock', title: 'Wear OS', text: `${WATCH_TEXT} Google may relay a message, encrypted, if that link drops.` },
+];
+
 /** The privacy page. docs/privacy.md states the same facts in more detail, so change both together. */
 export const PRIVACY_SECTIONS = [
   {
@@ -6,7 +34,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'mobile-alt',
         title: 'Your records',
-        text: 'Medications, doses, notes and automatic backups are kept on this phone, and left out of iCloud and Google backups. If you lose the phone or delete the app, only an export brings them back.',
+        text: 'Medications, doses, notes and automatic backups are kept on this phone, and left out of its cloud backup. If you lose the phone or delete the app, only an export brings them back.',
       },
       {
         icon: 'bell',
@@ -33,21 +61,7 @@ export const PRIVACY_SECTIONS = [
         title: 'Files you share',
         text: 'Exports, backups, reports and logs go only where you send them. They aren’t encrypted, so anyone with the file can read it. Logs hold no medication names or notes.',
       },
-      {
-        icon: 'microphone',
-        title: 'Voice',
-        text: 'Siri, your Android assistant or your keyboard’s dictation handles what you say, and may send it to its maker. On iPhone, Siri gets the app’s answers, and also your medication names unless app lock is on.',
-      },
-      {
-        icon: 'clock',
-        title: 'Your watch',
-        text: 'The watch app gets names, usual doses, last dose times and badges over the local link, and never notes. On Wear OS, Google may relay a message, encrypted, if that link drops.',
-      },
-      {
-        icon: 'heart',
-        title: 'Tips',
-        text: 'On iPhone, the App Store supplies the prices and takes the payment. It gets none of your records.',
-      },
+      ...(Platform.OS === 'android' ? ANDROID_TOPICS : IOS_TOPICS),
     ],
   },
 ];

@@ -30,7 +30,7 @@ export function useTechnicalLogs() {
   return {
     days: groupByDay(logEntries.slice(-visibleCount)),
     hasOlderEntries: logEntries.length > visibleCount,
-    shareErrorMessage: errorMessage,
+    shareErrorMessage: errorMessage && 'Couldn’t share the logs. Try again.',
     showOlderEntries: () => setVisibleCount(visibleCount + PAGE_SIZE),
     shareEntries: submit,
     clearEntries,

@@ -17,7 +17,7 @@ function createBlock(lines, isHeading) {
 /** Converts the hard-wrapped lines of a licence to [{ text, isHeading }], so that paragraphs wrap at any width. */
 export function reflowLicense(lines) {
   const paragraphs = lines
-    .map((line) => line.replace(RULE_PATTERN, ''))
+    .filter((line) => !RULE_PATTERN.test(line))
     .join('\n')
     .split(/\n{2,}/)
     .map((paragraph) => paragraph.split('\n'));

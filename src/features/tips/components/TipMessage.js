@@ -9,7 +9,6 @@ const MESSAGES = {
   },
   pending: {
     icon: 'hourglass-half',
-    color: 'onWarningContainer',
     title: 'Waiting for approval',
     message: 'The App Store will send your tip once it’s approved. Thank you.',
   },

@@ -40,11 +40,11 @@ export function TipPicker({ products, outcome, isPurchasing, onPurchase }) {
   return (
     <StackScreen title="Tip jar" footer={footer}>
       <HeroCard
-        graphic={<IconTile isRound icon="hand-holding-heart" size={64} />}
+        icon="hand-holding-heart"
         title="Free for everyone"
         message="No ads and no paid features. If Sincedose helps you, a tip supports its upkeep."
       />
-      <Section title="Choose a tip" footnote="A tip is a one-off payment through the App Store. It unlocks nothing.">
+      <Section title="Choose a tip" footnote="A one-off App Store payment. It unlocks nothing.">
         <ListCard role="radiogroup" aria-label="Choose a tip">
           {products.map((product) => (
             <OptionRow
