@@ -1,3 +1,55 @@
-export function createCompanionSlice() {
-  return {};
+import { parseInboxFile } from 'domain/companion/inboxEntries';
+import { applyInboxFiles } from 'store/effects/applyInboxFiles';
+import { createSnapshotPublisher } from 'store/effects/createSnapshotPublisher';
+
+/** The app's side of the snapshot and inbox protocol in docs/voice-and-watch.md. */
+export function createCompanionSlice(context) {
+  const { services, log, getState, setState, addEffect } = context;
+  const { publishSnapshot, publishChanges } = createSnapshotPublisher(context);
+  const dismissedFileNames = new Set();
+
+  async function listInboxFiles() {
+    try {
+      return (await services.companion.listInboxEntries()).map(parseInboxFile);
+    } catch {
+      log.warn('Inbox could not be read');
+      return [];
+    }
+  }
+
+  function showNotices(notices) {
+    setState({ inboxNotices: notices.filter(({ fileName }) => !dismissedFileNames.has(fileName)) });
+  }
+
+  /** Commits, publishes, and only then removes files, so that a failure at any step loses no dose. */
+  async function drainInbox({ discardsEntries }) {
+    const files = await listInboxFiles();
+    showNotices(discardsEntries ? [] : await applyInboxFiles(files, getState));
+    const findNotice = (file) => getState().inboxNotices.find(({ fileName }) => fileName === file.fileName);
+
+    const processedFiles = files.filter((file) => file.id && findNotice(file)?.type !== 'saveFailed');
+    await publishSnapshot(processedFiles.map(({ id }) => id));
+
+    for (const { fileName } of files.filter((file) => !findNotice(file))) {
+      await services.companion.removeInboxEntry(fileName);
+      dismissedFileNames.delete(fileName);
+    }
+  }
+
+  const runEffect = addEffect(({ trigger }) =>
+    trigger === 'commit' ? publishChanges() : drainInbox({ discardsEntries: trigger === 'erase' }),
+  );
+  const requestInboxDrain = () => runEffect('inbox');
+  services.companion.onInboxChange(requestInboxDrain);
+
+  return {
+    /** The inbox entries that the user has yet to see, as defined in domain/companion/inboxNotices. */
+    inboxNotices: [],
+    requestInboxDrain,
+    dismissInboxNotice(fileName) {
+      dismissedFileNames.add(fileName);
+      showNotices(getState().inboxNotices);
+      requestInboxDrain();
+    },
+  };
 }
