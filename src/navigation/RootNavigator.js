@@ -12,9 +12,9 @@ import { ReportScreen } from 'features/report/ReportScreen';
 import { FontScreen } from 'features/settings/FontScreen';
 import { SHARED_LIMIT_SCREENS } from 'features/sharedLimits/screens';
 import { TipJarScreen } from 'features/tips/TipJarScreen';
+import { DeepLinkHandler } from 'features/voice/DeepLinkHandler';
 import { VOICE_SCREENS } from 'features/voice/screens';
 import { TabNavigator } from 'navigation/TabNavigator';
-import { useLinking } from 'navigation/useLinking';
 
 const Stack = createNativeStackNavigator();
 
@@ -35,17 +35,17 @@ const SCREENS = {
 
 export function RootNavigator() {
   const { isDark, colors } = useTheme();
-  const linking = useLinking();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking}>
+    <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <DeepLinkHandler />
     </NavigationContainer>
   );
 }

@@ -1,1 +1,3 @@
-export const VOICE_SCREENS = {};
+import { VoiceAndWatchScreen } from 'features/voice/VoiceAndWatchScreen';
+
+export const VOICE_SCREENS = { VoiceAndWatch: VoiceAndWatchScreen };

@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, EmptyState, Sheet, SheetContent, Text } from 'components/ui';
+import { useAppStore, useLocale } from 'contexts/AppContext';
+import { useMedicationColor, useStyles } from 'contexts/ThemeContext';
+import { formatAmount, toSpokenText } from 'domain/units';
+import { resolveCommand } from 'domain/voice/resolveCommand';
+import { StatusHeader } from 'features/doses/components/SheetHeader';
+import { MedicationStatusList } from 'features/voice/components/MedicationStatusList';
+import { selectData, selectNow } from 'store/selectors';
+import { RADII, SPACING } from 'styles/theme';
+
+/** runner is the result of useCommandRunner. */
+export function CommandSheet({ runner: { modal, runCommand } }) {
+  return (
+    <Sheet modal={modal} label="Answer">
+      <CommandResponse command={modal.value} onRun={runCommand} onClose={modal.close} />
+    </Sheet>
+  );
+}
+
+/** Resolves command on each render, so that an answer that is left open stays current. */
+function CommandResponse({ command, onRun, onClose }) {
+  const data = useAppStore(selectData);
+  const now = useAppStore(selectNow);
+  const locale = useLocale();
+  const { type, text, dose, medications } = resolveCommand(command, { data, now, locale });
+  const doneButton = <Button label="Done" onPress={onClose} />;
+  const cancelButton = <Button variant="outlined" label="Cancel" onPress={onClose} />;
+
+  if (type === 'error') {
+    return (
+      <SheetContent footer={doneButton}>
+        <EmptyState icon="microphone-slash" title="That didn’t work" message={text} />
+      </SheetContent>
+    );
+  }
+  if (type === 'choose') {
+    return (
+      <SheetContent title={text} footer={cancelButton}>
+        <MedicationStatusList
+          medications={medications}
+          onSelect={({ id }) => onRun({ ...command, medicationId: id })}
+        />
+      </SheetContent>
+    );
+  }
+  if (command.type === 'list') {
+    return (
+      <SheetContent title="Your medications" footer={doneButton}>
+        <MedicationStatusList medications={medications} />
+      </SheetContent>
+    );
+  }
+
+  const [medication] = medications;
+  const confirmButtons = dose && (
+    <>
+      <ConfirmButton medication={medication} dose={dose} onPress={() => onRun({ ...command, isConfirmed: true })} />
+      {cancelButton}
+    </>
+  );
+  return (
+    <SheetContent key={medication.id} footer={confirmButtons ?? doneButton}>
+      <StatusHeader medication={medication} data={data} now={now} />
+      <ResponseText text={text} />
+    </SheetContent>
+  );
+}
+
+function ConfirmButton({ medication, dose, onPress }) {
+  const color = useMedicationColor(medication);
+  return <Button label={`Log ${formatAmount(dose.amount, dose.unit)}`} color={color} onPress={onPress} />;
+}
+
+function ResponseText({ text }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessible role="group" aria-label={toSpokenText(text)} style={styles.panel}>
+      <Text variant="heading" weight="regular">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    panel: { padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.surfaceVariant },
+  });

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAppStore, useLocale } from 'contexts/AppContext';
+import { parseCommand } from 'domain/voice/parseCommand';
+import { useDoseActions } from 'features/doses/useDoseActions';
+import { useCommandRunner } from 'features/voice/useCommandRunner';
+import { useRunAction } from 'hooks/useRunAction';
+import { useSubmit } from 'hooks/useSubmit';
+import { selectActiveMedications } from 'store/selectors';
+
+/** The state of the command field. A log command saves first and then warns, as it does with Siri. */
+export function useCommandField() {
+  const medications = useAppStore(selectActiveMedications);
+  const logDose = useAppStore((state) => state.logDose);
+  const locale = useLocale();
+  const runAction = useRunAction();
+  const { showLoggedToast } = useDoseActions();
+  const [text, setText] = useState('');
+  const [error, setError] = useState(null);
+
+  const { submit: saveDose } = useSubmit((dose) =>
+    runAction(async () => showLoggedToast(await logDose({ ...dose, source: 'voice' }))),
+  );
+  const runner = useCommandRunner(saveDose);
+
+  function changeText(nextText) {
+    setText(nextText);
+    setError(null);
+  }
+
+  function submitText() {
+    const command = parseCommand(text, medications, locale);
+    const response = runner.getResponse(command);
+    if (response.type === 'error') {
+      setError(response.text);
+      return;
+    }
+    Keyboard.dismiss();
+    changeText('');
+    runner.runCommand(command);
+  }
+
+  return { text, error, changeText, submitText, runner };
+}
