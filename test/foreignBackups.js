@@ -1,7 +1,5 @@
 // Builders of minimal As Needed and MedTimer backups. Drug names and figures are test inputs, not dosing advice.
 
-import { createSequentialId } from 'test/builders';
-
 /** 2027-01-02 at 13:00 UTC. */
 export const EVENT_SECONDS = 1_798_894_800;
 
@@ -11,8 +9,8 @@ export function buildAsNeededExport({ medication: medicationFields, events = [],
   return {
     exportDate: '2027-01-08T18:00:00Z',
     medications: [medication],
-    events: events.map((eventFields) => ({
-      id: createSequentialId(),
+    events: events.map((eventFields, index) => ({
+      id: `E7E27ABC-4B7D-4E21-9A3C-${String(index).padStart(12, '0')}`,
       eventType: 'dose_taken',
       date: '2027-01-02T13:00:00Z',
       medication,

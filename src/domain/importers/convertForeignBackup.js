@@ -4,8 +4,9 @@
 
 import groupBy from 'lodash/groupBy';
 
+import { APP_ID } from 'domain/backup/exportFile';
+import { parseFileValue } from 'domain/backup/validation';
 import { SCHEMA_VERSION } from 'domain/constants';
-import { UserFacingError } from 'domain/errors';
 import { AS_NEEDED_FORMAT } from 'domain/importers/asNeeded/format';
 import { convertDose } from 'domain/importers/convertDose';
 import { convertMedication } from 'domain/importers/convertMedication';
@@ -14,15 +15,8 @@ import { describeChanges } from 'domain/importers/notices';
 import { toTimestamp } from 'utils/time';
 
 const FORMATS = [AS_NEEDED_FORMAT, MED_TIMER_FORMAT];
-
-function parseBackup({ sourceName, schema }, parsedJson) {
-  const result = schema.safeParse(parsedJson);
-  if (!result.success) {
-    const location = result.error.issues[0].path.map((key) => (typeof key === 'number' ? `item ${key + 1}` : key));
-    throw new UserFacingError(`This ${sourceName} backup has a missing or invalid value at ${location.join(' › ')}.`);
-  }
-  return result.data;
-}
+const REPEATED_IMPORT_NOTICE =
+  'Merging a later backup adds what’s new, and leaves the doses and limits already imported as they are.';
 
 function convertDraft(draft, sourceName) {
   const source = { sourceName, exportTime: draft.exportTime };
@@ -37,13 +31,13 @@ function convertDraft(draft, sourceName) {
     sourceName,
     // The import fills in each dose's UTC offset from the phone's zone, and a stock count at exportedAt.
     document: {
-      app: 'sincedose',
+      app: APP_ID,
       schemaVersion: SCHEMA_VERSION,
       exportedAt: toTimestamp(draft.exportTime),
       medications: medicationResults.map(({ record }) => record),
       doseEvents: doseResults.map(({ record }) => record).filter(Boolean),
     },
-    notices: [...describeChanges(medicationResults, doseResults, sourceName), ...draft.notices],
+    notices: [...describeChanges(medicationResults, doseResults, sourceName), ...draft.notices, REPEATED_IMPORT_NOTICE],
   };
 }
 
@@ -53,5 +47,10 @@ function convertDraft(draft, sourceName) {
  */
 export function convertForeignBackup(parsedJson) {
   const format = FORMATS.find(({ isRecognized }) => isRecognized(parsedJson));
-  return format ? convertDraft(format.readDraft(parseBackup(format, parsedJson)), format.sourceName) : null;
+  if (!format) {
+    return null;
+  }
+  const { sourceName, schema, readDraft } = format;
+  const backup = parseFileValue(schema, parsedJson, () => `This ${sourceName} backup`);
+  return convertDraft(readDraft(backup), sourceName);
 }

@@ -7,7 +7,7 @@ const IOS_TOPICS = [
   {
     icon: 'microphone',
     title: 'Siri and dictation',
-    text: 'They handle what you say and the app’s answers, and may send them to Apple. Unless app lock is on, Siri is also given your medication names, so that it can recognise them.',
+    text: 'They handle what you say and the app’s answers, and may send them to Apple. Unless app lock is on, Siri is also given your medication names, and your phone’s search can show them.',
   },
   { icon: 'clock', title: 'Apple Watch', text: WATCH_TEXT },
   {
@@ -54,7 +54,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'search',
         title: 'Drug search',
-        text: 'This is the only request that the app itself makes. The U.S. National Library of Medicine receives the name you search for and your internet address. Choose “Enter manually” to send nothing.',
+        text: 'This is the only request that the app itself makes. The U.S. National Library of Medicine receives the name you search for and your internet address. To avoid that, choose “Enter manually” before you type.',
       },
       {
         icon: 'share-square',

@@ -101,6 +101,7 @@ describe('the sample export', () => {
       '1 side effect recorded without a dose will be left out.',
       '1 past stock correction will be left out.',
       'As Needed doesn’t export reminders or time zones. Doses will show in this phone’s time zone.',
+      'Merging a later backup adds what’s new, and leaves the doses and limits already imported as they are.',
     ]);
   });
 });

@@ -89,6 +89,7 @@ describe('the sample backup', () => {
       '3 past refills, stock alerts or expiry alerts will be left out.',
       'Reminder schedules, tags, expiry dates and settings will be left out. Doses will show in this phone’s time zone.',
       'MedTimer has no dose limits, so set yours after the import.',
+      'Merging a later backup adds what’s new, and leaves the doses and limits already imported as they are.',
     ]);
   });
 
@@ -175,6 +176,10 @@ it('reads the stock reminder that an older version keeps on the medicine', () =>
   });
 
   expect(medications).toMatchObject([{ stock: 0, refillThreshold: 5 }]);
+});
+
+it('reports an event with an unknown status', () => {
+  expect(convertBackup({ events: [{ status: 'SNOOZED' }] }).notices).toContain('1 entry with an unknown status');
 });
 
 it('names at most five medications in a notice', () => {

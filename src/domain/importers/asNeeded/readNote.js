@@ -1,5 +1,6 @@
 import { MAX_LABEL_LENGTH } from 'domain/constants';
 import { reflectionSchema } from 'domain/importers/asNeeded/schema';
+import { parseJsonOrNull } from 'utils/json';
 
 const REFLECTION_PREFIX = '[[asn-dose-reflection-v1]]';
 const RELIEF_BY_EFFECTIVENESS = { 1: 'none', 2: 'partial', 3: 'partial', 4: 'strong', 5: 'strong' };
@@ -9,11 +10,7 @@ function parseReflection(note) {
   if (!note.startsWith(REFLECTION_PREFIX)) {
     return null;
   }
-  try {
-    return reflectionSchema.parse(JSON.parse(note.slice(REFLECTION_PREFIX.length)));
-  } catch {
-    return null;
-  }
+  return reflectionSchema.safeParse(parseJsonOrNull(note.slice(REFLECTION_PREFIX.length))).data ?? null;
 }
 
 /** Returns the { noteLines, indication, reliefRating } of an event's note. A rating of 0 means "not rated". */

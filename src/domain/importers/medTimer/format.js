@@ -1,9 +1,9 @@
 // The JSON backup of MedTimer (github.com/Futsch1/medTimer), up to database version 26.
 
 import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import memoize from 'lodash/memoize';
-import partition from 'lodash/partition';
 
 import { UserFacingError } from 'domain/errors';
 import { createEventIdFactory } from 'domain/importers/identity';
@@ -13,6 +13,17 @@ import { backupSchema } from 'domain/importers/medTimer/schema';
 import { formatCount } from 'utils/text';
 
 const STOCK_EVENT_TYPES = ['OUT_OF_STOCK', 'EXPIRATION_DATE', 'REFILL'];
+const UNTAKEN_STATUSES = ['RAISED', 'SKIPPED', 'ACKNOWLEDGED', 'DELETED'];
+
+function classifyEvent({ reminderType, status }) {
+  if (STOCK_EVENT_TYPES.includes(reminderType)) {
+    return 'stockEvents';
+  }
+  if (status === 'TAKEN') {
+    return 'takenEvents';
+  }
+  return UNTAKEN_STATUSES.includes(status) ? 'untakenEvents' : 'unknownEvents';
+}
 
 function getTakenSeconds(event) {
   return event.processedTimestamp || event.remindedTimestamp;
@@ -44,7 +55,7 @@ function readDoses(takenEvents, medicineIndex) {
   });
 }
 
-function listNotices(doses, untakenCount, stockEventCount) {
+function listNotices(doses, { unknownEvents, untakenEvents, stockEvents }) {
   const renamedCount = doses.filter((dose) => dose.isRenamed).length;
   const ambiguousCount = doses.filter((dose) => dose.isAmbiguous).length;
   return compact([
@@ -52,9 +63,11 @@ function listNotices(doses, untakenCount, stockEventCount) {
       `${formatCount(renamedCount, 'dose')} logged under an earlier name will use the current one, with the earlier name in the note.`,
     ambiguousCount > 0 &&
       `${formatCount(ambiguousCount, 'dose')} could belong to several medicines with the same name, and will go to the first.`,
-    untakenCount > 0 && `${formatCount(untakenCount, 'skipped or unanswered reminder')} will be left out.`,
-    stockEventCount > 0 &&
-      `${formatCount(stockEventCount, 'past refill, stock alert or expiry alert', 'past refills, stock alerts or expiry alerts')} will be left out.`,
+    unknownEvents &&
+      `${formatCount(unknownEvents.length, 'entry', 'entries')} with an unknown status will be left out.`,
+    untakenEvents && `${formatCount(untakenEvents.length, 'skipped or unanswered reminder')} will be left out.`,
+    stockEvents &&
+      `${formatCount(stockEvents.length, 'past refill, stock alert or expiry alert', 'past refills, stock alerts or expiry alerts')} will be left out.`,
     'Reminder schedules, tags, expiry dates and settings will be left out. Doses will show in this phone’s time zone.',
     'MedTimer has no dose limits, so set yours after the import.',
   ]);
@@ -66,15 +79,14 @@ function readDraft({ medicines, events }) {
       `This MedTimer backup has no ${medicines ? 'event' : 'medicine'} data. Back up again with both “Medicine data” and “Event data” ticked.`,
     );
   }
-  const [stockEvents, doseEvents] = partition(events.list, (event) => STOCK_EVENT_TYPES.includes(event.reminderType));
-  const [takenEvents, untakenEvents] = partition(doseEvents, (event) => event.status === 'TAKEN');
+  const { takenEvents = [], ...otherEvents } = groupBy(events.list, classifyEvent);
   const medicineIndex = createMedicineIndex(medicines.list);
   const doses = readDoses(takenEvents, medicineIndex);
   return {
     exportTime: estimateExportTime(events.list),
     medications: medicineIndex.medications,
     doses,
-    notices: listNotices(doses, untakenEvents.length, stockEvents.length),
+    notices: listNotices(doses, otherEvents),
   };
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { HeroCard } from 'components/HeroCard';
-import { Button, IconTile, ListCard, OptionRow, Section, StackScreen, Text } from 'components/ui';
+import { Button, ListCard, OptionRow, Section, StackScreen, Text } from 'components/ui';
 import { TIP_PRODUCT_IDS } from 'domain/tips';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 
