@@ -14,7 +14,7 @@ module.exports = function createBabelConfig(api) {
   const overrides = [
     {
       test: isProjectFile,
-      plugins: [['module-resolver', { root: [SOURCE_DIRECTORY], alias: { test: path.join(__dirname, 'test') } }]],
+      plugins: [['module-resolver', { root: [SOURCE_DIRECTORY, __dirname] }]],
     },
   ];
   // Metro enables React Compiler from the app config. Jest does not read that config.

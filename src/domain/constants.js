@@ -2,6 +2,8 @@ import { MINUTE_MS } from 'utils/time';
 
 export const SCHEMA_VERSION = 1;
 
+/** The smallest number that does not round to 0 in a sum. */
+export const MIN_AMOUNT = 0.000001;
 export const MAX_AMOUNT = 10_000;
 /** The upper bound of stock, thresholds and maximums. */
 export const MAX_QUANTITY = 1_000_000_000;

@@ -13,6 +13,7 @@ import {
   MAX_NICKNAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_QUANTITY,
+  MIN_AMOUNT,
   RELIEF_RATINGS,
   REMINDER_KINDS,
   THEMES,
@@ -45,12 +46,12 @@ export const timestampSchema = z.iso
 
 export const amountSchema = z
   .number('Enter an amount.')
-  .positive('Enter an amount above 0.')
+  .min(MIN_AMOUNT, 'Enter an amount above 0.')
   .max(MAX_AMOUNT, `Enter ${MAX_AMOUNT} or less.`);
 
 const boundedNumberSchema = z.number('Enter a number.').max(MAX_QUANTITY, 'Enter a smaller number.');
 export const quantitySchema = boundedNumberSchema.min(0, 'Enter 0 or more.');
-export const positiveQuantitySchema = boundedNumberSchema.positive('Enter a number above 0.');
+export const positiveQuantitySchema = boundedNumberSchema.min(MIN_AMOUNT, 'Enter a number above 0.');
 
 const unitSchema = z.enum(UNITS, 'Choose a unit.');
 const updatedAtSchema = timestampSchema.default(EPOCH_TIMESTAMP);
