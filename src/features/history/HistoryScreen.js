@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import isEqual from 'lodash/isEqual';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 
 import { TabContainer, TabScreen, Text, useTabBottomPadding } from 'components/ui';
 import { EMPTY_HISTORY_FILTER } from 'domain/history/historyPage';
@@ -14,6 +14,9 @@ import { StockRow } from 'features/history/components/StockRow';
 import { styles } from 'features/history/HistoryScreen.style';
 import { useHistory } from 'features/history/useHistory';
 import { useModal } from 'hooks/useModal';
+
+/** How far beyond the screen the list draws rows, in points. */
+const DRAW_DISTANCE = 250;
 
 export function HistoryScreen({ route }) {
   const history = useHistory(route.params);
@@ -37,6 +40,8 @@ export function HistoryScreen({ route }) {
 function HistoryList({ filter, appliedFilter, rows, hasMoreRows, updateFilter, loadMoreRows, params, onEditDose }) {
   const bottomPadding = useTabBottomPadding();
   const listRef = useRef(null);
+  // The first frame draws only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -67,6 +72,7 @@ function HistoryList({ filter, appliedFilter, rows, hasMoreRows, updateFilter, l
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
+        drawDistance={drawDistance}
         // Holding a row in position would scroll the search field away when the results change.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { HISTORY_PAGE_SIZE } from 'domain/history/historyPage';
 import { selectMedication } from 'store/selectors';
@@ -32,6 +34,12 @@ function listDoseRowNames() {
 
 async function runDeleteAction(name) {
   fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await settleApp();
+}
+
+async function swipeOnlyRow(lastEvent) {
+  const events = [{ state: State.BEGAN }, { state: State.ACTIVE }, lastEvent];
+  await act(async () => fireGestureHandler(getByGestureTestId('swipeToDelete'), events));
   await settleApp();
 }
 
@@ -116,14 +124,24 @@ it('shows an edited amount in the row', async () => {
   expect(listDoseRowNames()).toContain('Ibuprofen, 1:40 PM, 1 tablet, With toast');
 });
 
-it('deletes a dose and gives its stock back when its row is swiped open', async () => {
-  const { store } = await openHistory();
+it('deletes a dose and gives its stock back after a long swipe', async () => {
+  const { store } = await openHistory({ doseEvents: [ibuprofenDose] });
 
-  fireEvent(screen.getByRole('button', { name: IBUPROFEN_ROW }), 'swipeableOpen');
-  await settleApp();
+  await swipeOnlyRow({ translationX: -200, state: State.END });
 
-  expect(listDoseRowNames()).toEqual([INHALER_ROW]);
+  expect(listDoses(store)).toEqual([]);
   expect(selectMedication(store.getState(), ibuprofen.id).stock).toBe(20);
+});
+
+it.each([
+  ['a short swipe', { translationX: -60, state: State.END }],
+  ['a long swipe that the system cancels', { translationX: -200, state: State.CANCELLED }],
+])('keeps the dose after %s', async (_, lastEvent) => {
+  const { store } = await openHistory({ doseEvents: [ibuprofenDose] });
+
+  await swipeOnlyRow(lastEvent);
+
+  expect(listDoses(store)).toEqual([ibuprofenDose]);
 });
 
 it('undoes a deletion by the accessibility action', async () => {
