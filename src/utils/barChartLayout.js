@@ -2,7 +2,7 @@
 
 import range from 'lodash/range';
 
-import { roundAmount } from 'utils/numbers';
+import { formatNumber, roundAmount } from 'utils/numbers';
 
 const MAX_TICK_INTERVAL_COUNT = 4;
 /** The smallest step that roundAmount keeps. */
@@ -18,6 +18,11 @@ export function listAxisTicks(values) {
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = [1, 2, 5, 10].map((factor) => factor * magnitude).find((candidate) => candidate >= minStep);
   return range(Math.ceil(roundAmount(maxValue / step)) + 1).map((index) => roundAmount(index * step));
+}
+
+/** Returns the number of characters in the longest label of ticks. */
+export function getAxisLabelLength(ticks) {
+  return Math.max(...ticks.map((tick) => formatNumber(tick).length));
 }
 
 /**

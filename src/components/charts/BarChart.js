@@ -43,7 +43,13 @@ export function BarChart({ layout, labels, color, selectedIndex = -1 }) {
       {limit !== null && (
         <>
           <Line {...getLineProps(limit)} stroke={colors.error} strokeDasharray={[4, 4]} />
-          <ChartLabel x={plot.right} y={labelHeight / 2} anchor="end" color="error" text="Your max" />
+          <ChartLabel
+            x={plot.right}
+            y={labelHeight / 2}
+            anchor="end"
+            color="error"
+            text={`Your max: ${formatNumber(limit)}`}
+          />
         </>
       )}
       {labels.map(({ text, position, anchor }) => (

@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import { getWeekday } from 'utils/time';
 
 const CELL_GAP = 4;
-const ROW_HEIGHT = 30;
+const ROW_HEIGHT = 28;
 const HEADER_HEIGHT = 20;
 
 /**

@@ -1,6 +1,5 @@
 import { useChartMetrics } from 'components/charts/useChartMetrics';
-import { layOutBars, listAxisTicks } from 'utils/barChartLayout';
-import { formatNumber } from 'utils/numbers';
+import { getAxisLabelLength, layOutBars, listAxisTicks } from 'utils/barChartLayout';
 
 export const AXIS_GAP = 8;
 
@@ -9,7 +8,7 @@ export function useBarChartLayout({ values, limit = null, plotHeight }) {
   const { width, fontSize, digitWidth } = useChartMetrics();
   const ticks = listAxisTicks([...values, limit ?? 0]);
   const labelHeight = fontSize + AXIS_GAP;
-  const left = Math.max(...ticks.map((tick) => formatNumber(tick).length)) * digitWidth + AXIS_GAP;
+  const left = getAxisLabelLength(ticks) * digitWidth + AXIS_GAP;
   const top = limit === null ? labelHeight / 2 : labelHeight;
   const plot = { left, right: width, top, bottom: top + plotHeight };
   const height = plot.bottom + labelHeight + AXIS_GAP / 2;

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import round from 'lodash/round';
 
-import { formatAmount, getUnitLabel } from 'domain/units';
+import { formatAmount, getPluralUnit } from 'domain/units';
 import { formatNumber } from 'utils/numbers';
 import { formatCount } from 'utils/text';
 import { formatDay } from 'utils/timeFormat';
@@ -24,7 +24,8 @@ export function describeDayTotal({ doseCount, total }, unit) {
 export function describeAverage({ averagePerDay, unit }) {
   const decimalCount = averagePerDay < 100 ? 1 : 0;
   const average = averagePerDay < 0.1 ? Number(averagePerDay.toPrecision(1)) : round(averagePerDay, decimalCount);
-  return { value: formatNumber(average), detail: `${getUnitLabel(unit ?? 'dose', average)} a day` };
+  const unitName = unit ?? 'dose';
+  return { value: formatNumber(average), detail: `${average === 1 ? unitName : getPluralUnit(unitName)} a day` };
 }
 
 /** Returns { value: "−17%", spokenValue: "down 17%", detail: "from 48 tablets" }. */

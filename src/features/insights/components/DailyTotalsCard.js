@@ -6,7 +6,7 @@ import { Note } from 'features/insights/components/Note';
 import { useOpenHistoryDay } from 'features/insights/useOpenHistoryDay';
 
 /** medication is null for all medications. action replaces the total in the header. */
-export function DailyTotalsCard({ title, totals, medication, plotHeight = 96, action }) {
+export function DailyTotalsCard({ title, totals, medication, plotHeight = 80, action }) {
   const color = useMedicationColor(medication);
   const openHistoryDay = useOpenHistoryDay(medication);
   const hasMixedUnits = medication !== null && totals.unit === null;

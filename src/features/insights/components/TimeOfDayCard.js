@@ -7,8 +7,8 @@ import { formatCount } from 'utils/text';
 
 const PERIODS = [
   { name: 'Night', icon: 'moon', startHour: 0, endHour: 6 },
-  { name: 'Morning', icon: 'cloud-sun', startHour: 6, endHour: 12 },
-  { name: 'Afternoon', icon: 'sun', startHour: 12, endHour: 18 },
+  { name: 'Morning', icon: 'coffee', startHour: 6, endHour: 12 },
+  { name: 'Afternoon', icon: 'cloud-sun', startHour: 12, endHour: 18 },
   { name: 'Evening', icon: 'cloud-moon', startHour: 18, endHour: 24 },
 ];
 
