@@ -1,0 +1,37 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { expect, test } from '../fixtures';
+
+const REPORT_PATH = path.join(__dirname, '../output/report.pdf');
+
+test.beforeEach(async ({ page, openApp }) => {
+  await openApp();
+  await page.getByRole('tab', { name: 'Insights' }).click();
+});
+
+test('a tap on the last bar shows the total of today and leads to History', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Ibuprofen' }).click();
+  const chart = page.getByRole('slider', { name: 'Daily totals' });
+  const { width, height } = await chart.boundingBox();
+
+  await chart.click({ position: { x: width - 2, y: height / 2 } });
+  await page.getByRole('button', { name: 'Today, 4 tablets in 2 doses' }).click();
+
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+});
+
+test('the report of 90 days prints, to e2e/output/report.pdf', async ({ page }) => {
+  await page.getByRole('button', { name: 'Report for your doctor' }).click();
+  await page.getByRole('switch', { name: 'Include notes' }).click();
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share PDF' }).click();
+  const download = await downloadEvent;
+
+  const reportPage = await page.context().newPage();
+  await reportPage.setContent(await readFile(await download.path(), 'utf8'));
+  await reportPage.pdf({ path: REPORT_PATH, format: 'A4' });
+
+  await expect(reportPage.getByText('Oct 12, 2026 – Jan 9, 2027')).toBeVisible();
+  await expect(reportPage.getByText('Woke up sore. Took it with toast.')).toBeVisible();
+});

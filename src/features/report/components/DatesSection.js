@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { useFormField } from 'components/form';
+import { Card, ChipGroup, DateTimeField, Section } from 'components/ui';
+import { useAppStore } from 'contexts/AppContext';
+import { formatFullDate, formatRange } from 'domain/report/reportText';
+import { createRange } from 'domain/statistics/datedDoses';
+import { DEFAULT_DAY_COUNT } from 'features/report/useReportForm';
+import { selectToday } from 'store/selectors';
+import { getDayStartTime, getLocalDay } from 'utils/time';
+
+/** value is the number of days up to today, or null for dates that the user picks. */
+const PRESET_OPTIONS = [
+  { value: 30, label: '30 days' },
+  { value: 90, label: '90 days' },
+  { value: 365, label: '1 year' },
+  { value: null, label: 'Custom' },
+];
+
+export function DatesSection({ control, range, onChange }) {
+  const today = useAppStore(selectToday);
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const isCustom = dayCount === null;
+
+  function selectPreset(nextDayCount) {
+    setDayCount(nextDayCount);
+    if (nextDayCount !== null) {
+      onChange(createRange(today, nextDayCount));
+    }
+  }
+
+  const fieldProps = { control, today, onChange: (changes) => onChange({ ...range, ...changes }) };
+  return (
+    <Section title="Dates" footnote={isCustom ? null : formatRange(range)}>
+      <ChipGroup label="Dates" options={PRESET_OPTIONS} value={dayCount} onChange={selectPreset} />
+      {isCustom && (
+        <Card>
+          <DayField name="firstDay" label="From" {...fieldProps} />
+          <DayField name="lastDay" label="To" {...fieldProps} />
+        </Card>
+      )}
+    </Section>
+  );
+}
+
+function DayField({ control, name, label, today, onChange }) {
+  const { value: day, error, containerRef } = useFormField({ control, name });
+  return (
+    <DateTimeField
+      mode="date"
+      label={label}
+      valueText={formatFullDate(day)}
+      time={getDayStartTime(day)}
+      maximumTime={getDayStartTime(today + 1) - 1}
+      error={error}
+      containerRef={containerRef}
+      onChange={(time) => onChange({ [name]: getLocalDay(time) })}
+    />
+  );
+}
