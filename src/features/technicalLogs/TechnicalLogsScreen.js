@@ -22,7 +22,7 @@ export function TechnicalLogsScreen() {
           <Banner
             tone="success"
             icon="lock"
-            message="For troubleshooting. Logs hold no medication names or notes, and leave this phone only if you share them."
+            message="Logs hold no names or notes, and leave this phone only if you share them."
           />
         ) : (
           <EmptyState
