@@ -1,5 +1,6 @@
 import uniqueId from 'lodash/uniqueId';
 import { createContext, useContext, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ToastStack } from 'components/ui/ToastStack';
 import { useDeviceSetting, useServices } from 'contexts/AppContext';
@@ -16,6 +17,8 @@ export function ToastProvider({ children }) {
     const toast = { id: uniqueId(), tone, title, message, action, isPersistent };
     // A warning reports a crossed limit, so a later toast does not replace it.
     setToasts((current) => [...current.filter((item) => item.tone === 'warning'), toast]);
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     device.announceText([title, message].filter(Boolean).join('. '));
   }
 

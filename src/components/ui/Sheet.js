@@ -43,8 +43,12 @@ function VisibleSheet({ modal, label, children }) {
   }
 
   const dragGesture = Gesture.Pan()
-    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onUpdate((event) => {
+      'worklet';
+      dragOffset.set(Math.max(0, event.translationY));
+    })
     .onEnd((event) => {
+      'worklet';
       if (event.translationY > CLOSING_DRAG_DISTANCE) {
         scheduleOnRN(requestClose);
       } else {
