@@ -22,6 +22,6 @@ export function HeatmapLegend({ color }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { paddingVertical: SPACING.sm },
+  legend: { paddingVertical: SPACING.md },
   swatch: { minWidth: 24, alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: 2, borderRadius: 6 },
 });

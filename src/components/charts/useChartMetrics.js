@@ -5,8 +5,8 @@ import { SPACING } from 'styles/theme';
 
 /** The padding of the screen, and the border and padding of a card. */
 const CHART_INSET = 2 * SPACING.lg + 1;
-/** The width of a digit in Inter, as a fraction of the font size. */
-const DIGIT_WIDTH_FACTOR = 0.64;
+/** An upper bound of the width of a digit in Inter, as a fraction of the font size. */
+const DIGIT_WIDTH_FACTOR = 0.7;
 
 /** Returns the width of a chart that fills a card, and the fontSize and approximate digitWidth of its labels. */
 export function useChartMetrics() {

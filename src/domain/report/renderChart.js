@@ -20,7 +20,7 @@ export function renderChart({ days, unit, limit }, medication) {
   const ticks = listAxisTicks([...values, limit ?? 0]);
   const plot = {
     left: getAxisLabelLength(ticks) * DIGIT_WIDTH + LABEL_GAP,
-    right: WIDTH,
+    right: WIDTH - LABEL_GAP,
     top: 18,
     bottom: HEIGHT - 13,
   };
@@ -35,7 +35,9 @@ export function renderChart({ days, unit, limit }, medication) {
     html`<rect x="${x}" y="${y}" width="${Math.max(width, MIN_BAR_WIDTH)}" height="${height}" />`;
   const renderLimit = () => html`
     <path d="${getLinePath(limit)}" stroke="#B91C1C" stroke-width="0.6" stroke-dasharray="3 2" />
-    <text x="${WIDTH}" y="${TOP_LABEL_Y}" text-anchor="end" fill="#B91C1C">Maximum set: ${formatNumber(limit)}</text>
+    <text x="${plot.right}" y="${TOP_LABEL_Y}" text-anchor="end" fill="#B91C1C"
+      >Maximum set: ${formatNumber(limit)}</text
+    >
   `;
 
   return html`
@@ -45,7 +47,7 @@ export function renderChart({ days, unit, limit }, medication) {
       <g fill="${findNearestColor(medication.colorHex).light}">${bars.map(renderBar)}</g>
       ${limit !== null && renderLimit()}
       <text x="${plot.left}" y="${BOTTOM_LABEL_Y}">${formatFullDate(days[0].day)}</text>
-      <text x="${WIDTH}" y="${BOTTOM_LABEL_Y}" text-anchor="end">${formatFullDate(days.at(-1).day)}</text>
+      <text x="${plot.right}" y="${BOTTOM_LABEL_Y}" text-anchor="end">${formatFullDate(days.at(-1).day)}</text>
     </svg>
   `;
 }

@@ -56,8 +56,8 @@ export function renderReportHtml(report, locale) {
           <h1>${TITLE}</h1>
           <p class="period"><strong>${formatRange(range)}</strong> · ${formatCount(countRangeDays(range), 'day')}</p>
           <p class="secondary">
-            Made with Sincedose on ${formatFullDate(today)}. The patient entered every dose and limit, and the limits
-            are those set on that date. Times are local to where each dose was taken. This is not medical advice.
+            Made with Sincedose on ${formatFullDate(today)}. The patient entered every dose and limit. The limits shown
+            are the current ones. Times are local to where each dose was taken. This is not medical advice.
           </p>
         </header>
         <h2>Totals</h2>

@@ -7,10 +7,11 @@ import { describeProduct, describeTotals } from 'domain/report/reportText';
 import { countRangeDays } from 'domain/statistics/datedDoses';
 import { formatTotal } from 'domain/statistics/statisticsText';
 import { html } from 'utils/html';
+import { formatCount } from 'utils/text';
 import { formatDay } from 'utils/timeFormat';
 
-/** A year that starts in the middle of a month has days in 13 months. */
-const MONTHS_PER_TABLE = 13;
+/** A year can have days in 13 months, which then fit in two tables. */
+const MONTHS_PER_TABLE = 7;
 
 function renderTotalsRow({ medication, doses, totals }) {
   const peak = maxBy(totals.days, 'total');
@@ -50,8 +51,8 @@ export function renderTotalsTable({ sections }) {
 function renderMonthHeading(month) {
   return html`
     <th class="number">
-      ${formatDay(month.firstDay, 'MMM YYYY')}
-      <div>of ${countRangeDays(month)}</div>
+      <strong>${formatDay(month.firstDay, 'MMM YYYY')}</strong>
+      <div>${formatCount(countRangeDays(month), 'day')}</div>
     </th>
   `;
 }
@@ -69,7 +70,7 @@ function renderMonthTable({ months, sections, activeDayCounts }, monthIndexes) {
     <table class="summary">
       <thead>
         <tr>
-          <th style="width: 25%">Medication</th>
+          <th style="width: 32%">Medication</th>
           ${monthIndexes.map((index) => renderMonthHeading(months[index]))}
         </tr>
       </thead>

@@ -15,6 +15,7 @@ export const REPORT_STYLES = html`<style>
   body {
     max-width: 540pt;
     margin: 0 auto;
+    padding: 0 1pt;
     font:
       9pt/1.35 -apple-system,
       Roboto,
@@ -58,6 +59,7 @@ export const REPORT_STYLES = html`<style>
   }
   th,
   td {
+    box-sizing: border-box;
     padding: 3pt 6pt 3pt 0;
     text-align: left;
     vertical-align: top;

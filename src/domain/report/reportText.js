@@ -13,7 +13,7 @@ import { formatDay, formatDuration } from 'utils/timeFormat';
 const MAX_INDICATION_COUNT = 10;
 
 const LIMIT_PHRASES = {
-  minIntervalHours: (limit) => `at least ${limit} apart`,
+  minIntervalHours: (limit, group) => `at least ${limit} ${group ? 'between different medications' : 'apart'}`,
   dailyMax: (limit) => `at most ${limit} in 24 hours`,
   maxDosesPer24Hours: (limit) => `at most ${limit} in 24 hours`,
   maxDaysPer30Days: (limit) => `at most ${limit} in any 30`,
@@ -52,9 +52,9 @@ export function describeTotals(medication, doses) {
 }
 
 function describeLimits(scope) {
-  const { limits } = scope;
+  const { limits, group } = scope;
   const phrases = listLimitTypes(scope).map((type) =>
-    LIMIT_PHRASES[type](formatLimit({ type, limit: limits[type], unit: limits.unit })),
+    LIMIT_PHRASES[type](formatLimit({ type, limit: limits[type], unit: limits.unit }), group),
   );
   return upperFirst(phrases.join(', ')) || 'None';
 }
@@ -62,7 +62,7 @@ function describeLimits(scope) {
 /** The name of a shared limit can name its members, so it is shown only if all of them are in the report. */
 function describeSharedLimits(scope, medicationsById) {
   const hasAllMembers = scope.members.every(({ medication }) => medication.id in medicationsById);
-  return `${describeLimits(scope)} (${hasAllMembers ? scope.group.name : 'shared with other medication'})`;
+  return hasAllMembers ? `${describeLimits(scope)} (${scope.group.name})` : describeLimits(scope);
 }
 
 /** Returns the labelled lines of a section of report: [{ label, text }]. */

@@ -67,7 +67,7 @@ it('does not reveal an unselected medication through the name of a shared limit'
 
   const source = renderHtml({ medications, limitGroups }, { medicationIds: [medication.id] });
 
-  expect(source).toContain('At least 3 hours apart');
+  expect(source).toContain('At least 3 hours between different medications');
   expect(source).not.toContain('Oxycodone');
 });
 

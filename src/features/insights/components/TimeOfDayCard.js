@@ -35,13 +35,12 @@ export function TimeOfDayCard({ doseCountsByHour, color }) {
 
 function PeriodCount({ name, icon, color, doseCount }) {
   const { isStacked } = useTheme();
-  const countText = formatCount(doseCount, 'dose');
 
   if (isStacked) {
-    return <LabeledValue label={name} value={countText} />;
+    return <LabeledValue label={name} value={String(doseCount)} />;
   }
   return (
-    <Column accessible role="group" aria-label={`${name}, ${countText}`} isFlexible align="center">
+    <Column accessible role="group" aria-label={`${name}, ${formatCount(doseCount, 'dose')}`} isFlexible align="center">
       <Row gap="sm">
         <Icon name={icon} size={14} color={color} />
         <Text variant="heading">{doseCount}</Text>

@@ -21,6 +21,9 @@ export function DatesSection({ control, range, onChange }) {
   const today = useAppStore(selectToday);
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const isCustom = dayCount === null;
+  // A failed submit scrolls to the invalid field that was registered first, so these are registered while hidden too.
+  const firstDayField = useFormField({ control, name: 'firstDay' });
+  const lastDayField = useFormField({ control, name: 'lastDay' });
 
   function selectPreset(nextDayCount) {
     setDayCount(nextDayCount);
@@ -29,22 +32,21 @@ export function DatesSection({ control, range, onChange }) {
     }
   }
 
-  const fieldProps = { control, today, onChange: (changes) => onChange({ ...range, ...changes }) };
   return (
     <Section title="Dates" footnote={isCustom ? null : formatRange(range)}>
       <ChipGroup label="Dates" options={PRESET_OPTIONS} value={dayCount} onChange={selectPreset} />
       {isCustom && (
         <Card>
-          <DayField name="firstDay" label="From" {...fieldProps} />
-          <DayField name="lastDay" label="To" {...fieldProps} />
+          <DayField label="From" field={firstDayField} onChange={(firstDay) => onChange({ ...range, firstDay })} />
+          <DayField label="To" field={lastDayField} onChange={(lastDay) => onChange({ ...range, lastDay })} />
         </Card>
       )}
     </Section>
   );
 }
 
-function DayField({ control, name, label, today, onChange }) {
-  const { value: day, error, containerRef } = useFormField({ control, name });
+function DayField({ label, field: { value: day, error, containerRef }, onChange }) {
+  const today = useAppStore(selectToday);
   return (
     <DateTimeField
       mode="date"
@@ -54,7 +56,7 @@ function DayField({ control, name, label, today, onChange }) {
       maximumTime={getDayStartTime(today + 1) - 1}
       error={error}
       containerRef={containerRef}
-      onChange={(time) => onChange({ [name]: getLocalDay(time) })}
+      onChange={(time) => onChange(getLocalDay(time))}
     />
   );
 }

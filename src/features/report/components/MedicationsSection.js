@@ -29,6 +29,7 @@ export function MedicationsSection({ control, doseCounts }) {
           {medications.length > 1 && (
             <OptionRow
               role="checkbox"
+              icon="check-double"
               title="All medications"
               isSelected={isAllSelected}
               onPress={() => onChange(isAllSelected ? [] : allIds)}
