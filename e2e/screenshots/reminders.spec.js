@@ -84,7 +84,7 @@ test('wait alert and the reminders of one medication', async ({ page, openApp, c
   await capture('medication-reminders');
   await pressButton(page, /^Back$/);
   await setPermission(page, { status: 'denied' });
-  await page.getByRole('button', { name: 'Not scheduled' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Alert not set' }).scrollIntoViewIfNeeded();
   await capture('wait-alert-denied');
 });
 

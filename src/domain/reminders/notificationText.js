@@ -19,7 +19,7 @@ export function getReminderText(medication, { hideName }) {
     return { title: HIDDEN_NAME_TITLE, body: 'Medication reminder' };
   }
   const amount = formatAmount(medication.defaultAmount, medication.unit);
-  return { title: getDisplayName(medication), body: `The reminder you set. “Mark as taken” logs ${amount}.` };
+  return { title: getDisplayName(medication), body: `Medication reminder. “Mark as taken” logs ${amount}.` };
 }
 
 function isAlertNameHidden({ preferences, reminders }, medication) {
@@ -32,7 +32,7 @@ function isAlertNameHidden({ preferences, reminders }, medication) {
 export function getWaitAlertText(data, medication) {
   return {
     title: isAlertNameHidden(data, medication) ? HIDDEN_NAME_TITLE : getDisplayName(medication),
-    body: 'The wait you asked about has ended.',
+    body: 'Your wait was set to end now. Open Sincedose to check.',
   };
 }
 
