@@ -1,10 +1,9 @@
-const { writeFile } = require('node:fs/promises');
-const path = require('node:path');
-
 const { CodeGenerator, IOSConfig, withAppDelegate, withPlugins, withXcodeProject } = require('expo/config-plugins');
 
-const { buildVoiceBundle } = require('./buildVoiceBundle');
 const { listSwiftFiles } = require('./listSwiftFiles');
+
+const BUILD_PHASE_NAME = 'Bundle voice rules';
+const BUILD_PHASE_TYPE = 'PBXShellScriptBuildPhase';
 
 // Xcode extracts App Shortcuts only from the app target, so the intents cannot be in the local module.
 function withIntentSources(config) {
@@ -22,16 +21,14 @@ function withIntentSources(config) {
 }
 
 function withVoiceBundle(config) {
-  return withXcodeProject(config, async (modConfig) => {
-    const { platformProjectRoot, projectName } = modConfig.modRequest;
-    const filepath = `${projectName}/voice.jsbundle`;
-    await writeFile(path.join(platformProjectRoot, filepath), buildVoiceBundle());
-    IOSConfig.XcodeUtils.addResourceFileToGroup({
-      filepath,
-      groupName: projectName,
-      project: modConfig.modResults,
-      isBuildFile: true,
-    });
+  return withXcodeProject(config, (modConfig) => {
+    const project = modConfig.modResults;
+    if (!project.pbxItemByComment(BUILD_PHASE_NAME, BUILD_PHASE_TYPE)) {
+      project.addBuildPhase([], BUILD_PHASE_TYPE, BUILD_PHASE_NAME, project.getFirstTarget().uuid, {
+        shellPath: '/bin/sh',
+        shellScript: '"$PROJECT_DIR/../targets/siri/bundle-voice-rules.sh"',
+      });
+    }
     return modConfig;
   });
 }

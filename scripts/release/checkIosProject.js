@@ -1,4 +1,5 @@
 const assert = require('node:assert/strict');
+const { execSync } = require('node:child_process');
 const { existsSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const { describe, it } = require('node:test');
@@ -22,6 +23,20 @@ function generateIosProject(environment) {
 
 function listFilePaths(buildPhase) {
   return buildPhase.props.files.map((file) => file.props.fileRef.props.path);
+}
+
+function findBuildPhase(target, name) {
+  return target.props.buildPhases.find((buildPhase) => buildPhase.props.name === name);
+}
+
+/** Runs buildPhase with the variables that Xcode sets. The app's resources go to projectDirectory. */
+function runScriptPhase(buildPhase, projectDirectory) {
+  const buildSettings = {
+    PROJECT_DIR: projectDirectory,
+    TARGET_BUILD_DIR: projectDirectory,
+    UNLOCALIZED_RESOURCES_FOLDER_PATH: '.',
+  };
+  execSync(buildPhase.props.shellScript, { env: { ...process.env, ...buildSettings } });
 }
 
 describe('iOS project', () => {
@@ -50,15 +65,13 @@ describe('iOS project', () => {
     assert.match(readText('Sincedose/AppDelegate.swift'), /SincedoseShortcuts\.startUpdatingPhrases\(\)/);
   });
 
-  it('ships a voice bundle that answers in an empty JavaScript context', () => {
-    const bundlePath = listFilePaths(appTarget.getResourcesBuildPhase()).find((item) =>
-      item.endsWith('/voice.jsbundle'),
-    );
+  it('builds a voice bundle that answers in an empty JavaScript context', () => {
     const snapshot = readText(path.join(PROJECT_DIRECTORY, 'test/fixtures/companion/snapshot.json'));
     const request = { command: { type: 'list' }, now: JSON.parse(snapshot).publishedTime, inbox: [], snapshot };
 
-    const voice = runInNewContext(`${readText(bundlePath)}; SincedoseVoice`);
+    runScriptPhase(findBuildPhase(appTarget, 'Bundle voice rules'), directory);
 
+    const voice = runInNewContext(`${readText('voice.jsbundle')}; SincedoseVoice`);
     assert.match(JSON.parse(voice.handleRequest(JSON.stringify(request))).text, /Ibuprofen/);
   });
 
@@ -76,9 +89,7 @@ describe('iOS project', () => {
   });
 
   it('embeds the watch app', () => {
-    const buildPhase = appTarget.props.buildPhases.find((phase) => phase.props.name === 'Embed Watch Content');
-
-    assert.deepEqual(listFilePaths(buildPhase), ['SincedoseWatch.app']);
+    assert.deepEqual(listFilePaths(findBuildPhase(appTarget, 'Embed Watch Content')), ['SincedoseWatch.app']);
   });
 
   it('pairs the watch app with the phone app', () => {
@@ -97,6 +108,10 @@ describe('iOS project', () => {
     const expectedPaths = listSwiftFiles(PROJECT_DIRECTORY, 'modules/sincedose/ios/Core');
 
     assert.deepEqual(listFilePaths(watchTarget.getSourcesBuildPhase()), expectedPaths);
+  });
+
+  it("activates the phone's side of the watch connection", () => {
+    assert.match(readText('Sincedose/Info.plist'), /<key>SincedoseHasWatchApp<\/key>/);
   });
 
   it('has the watch icon', () => {

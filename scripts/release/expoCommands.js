@@ -31,7 +31,7 @@ function exportBundles() {
   return outputDirectory;
 }
 
-/** Generates a native project and returns its directory. It works in a copy, because prebuild replaces ios/ and android/. */
+/** Returns the directory of a new native project. It is in a copy, because prebuild replaces ios/ and android/. */
 function generateNativeProject(platform, environment) {
   const directory = createTemporaryDirectory();
   for (const inputPath of PREBUILD_INPUTS) {
