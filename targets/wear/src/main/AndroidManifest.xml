@@ -25,7 +25,7 @@
       </intent-filter>
       <intent-filter>
         <action android:name="com.google.android.gms.wearable.CAPABILITY_CHANGED" />
-        <data android:scheme="wear" android:host="*" android:path="/sincedose_phone" />
+        <data android:scheme="wear" android:host="*" />
       </intent-filter>
     </service>
   </application>
