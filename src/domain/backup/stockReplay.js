@@ -8,19 +8,25 @@ import { stockEventSchema } from 'domain/schemas';
 import { isStockLow } from 'domain/stock';
 import { roundAmount } from 'utils/numbers';
 
-/** Returns getHistory(medicationId), which returns { latestCount, laterRefills, doses }. latestCount can be null. */
+/** Returns false for a quantity in a unit that medication no longer has, or had only in the other copy. */
+function isReplayable({ reason, countedStock, unit }, medication) {
+  const endsTracking = reason === 'adjust' && countedStock === null;
+  return endsTracking || !unit || unit === medication.unit;
+}
+
+/** Returns getHistory(medication), which returns { latestCount, laterRefills, doses }. latestCount can be null. */
 function indexStockHistories({ stockEvents, doseEvents }) {
   const countsAndRefills = stockEvents.filter(({ reason }) => reason !== 'dose');
   const eventsByMedicationId = groupBy(sortBy(countsAndRefills, 'at'), 'medicationId');
   const dosesByMedicationId = groupBy(doseEvents, 'medicationId');
 
-  return (medicationId) => {
-    const events = eventsByMedicationId[medicationId] ?? [];
+  return (medication) => {
+    const events = (eventsByMedicationId[medication.id] ?? []).filter((event) => isReplayable(event, medication));
     const countIndex = events.findLastIndex(({ reason }) => reason === 'adjust');
     return {
       latestCount: events[countIndex] ?? null,
       laterRefills: events.slice(countIndex + 1),
-      doses: dosesByMedicationId[medicationId] ?? [],
+      doses: dosesByMedicationId[medication.id] ?? [],
     };
   };
 }
@@ -48,7 +54,7 @@ export function replayStocks(collections, medicationIds) {
     if (!medicationIds.has(medication.id)) {
       return medication;
     }
-    const stock = replayStock(medication, getHistory(medication.id));
+    const stock = replayStock(medication, getHistory(medication));
     return {
       ...medication,
       stock,
@@ -63,7 +69,7 @@ export function addMissingStockCounts(collections, exportedAt) {
   const getHistory = indexStockHistories(collections);
   const counts = collections.medications
     .filter((medication) => {
-      const history = getHistory(medication.id);
+      const history = getHistory(medication);
       const hasCount = history.latestCount !== null && history.latestCount.countedStock !== null;
       return !hasCount && replayStock(medication, history) !== medication.stock;
     })

@@ -144,6 +144,14 @@ describe('stock', () => {
     expect(mergeCopies(localEdits, importedEdits).medications[0].stock).toBe(expectedStock);
   });
 
+  it('ignores a count in a unit that the merged medication does not have', () => {
+    const unitChange = [1, updateMedication, medication.id, { unit: 'mg', stock: 4000 }];
+
+    const merged = mergeCopies([renameAt(2, 'Local')], [unitChange]);
+
+    expect(merged.medications[0]).toMatchObject({ unit: 'tablet', stock: 20 });
+  });
+
   it('clears refillAlertSent when stock rises above the threshold', () => {
     expect(mergeCopies([logAt(1, 6)], [refillAt(2, 10)]).medications[0].refillAlertSent).toBe(false);
   });
