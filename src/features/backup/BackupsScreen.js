@@ -16,7 +16,7 @@ const SECTIONS = [
   },
   {
     title: 'Before an import or restore',
-    footnote: `The latest ${MAX_BACKUP_COUNTS.safety} are kept. To undo, restore one and choose Replace.`,
+    footnote: `The latest ${MAX_BACKUP_COUNTS.safety} are kept. Restore one to undo.`,
     includesBackup: ({ kind, isRetained }) => kind === 'safety' && !isRetained,
   },
   {

@@ -37,8 +37,8 @@ function ImportSteps({ source }) {
 function ImportProgress({ fraction }) {
   return (
     <Card>
-      <LoadingState message="Checking the file. Nothing changes until you confirm." />
-      <Meter label="Checked" value={`${Math.floor(fraction * 100)}%`} fraction={fraction} />
+      <LoadingState message="Checking the file…" />
+      <Meter label="Nothing changes until you confirm" value={`${Math.floor(fraction * 100)}%`} fraction={fraction} />
     </Card>
   );
 }

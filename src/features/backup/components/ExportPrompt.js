@@ -18,7 +18,7 @@ export function ExportPrompt() {
       tone="success"
       icon="file-export"
       title="Keep a copy of your history"
-      message="Over a month of doses is only on this phone. If you lose it, they go with it."
+      message="Doses from over a month ago exist only on this phone."
       action={{ label: isExporting ? 'Preparing your file…' : 'Export now', onPress: exportData }}
       onDismiss={() => runAction(dismissExportPrompt)}
     />

@@ -11,8 +11,8 @@ import { formatCount, isSingular } from 'utils/text';
 
 const COUNTED_COLLECTION_NAMES = ['medications', 'doseEvents', 'reminders'];
 
-/** Shows where file, a result of parseImportFile, comes from and how much it holds. */
-export function ImportFileCard({ file }) {
+/** Shows when file, a result of parseImportFile, was made and how much it holds. */
+export function ImportFileCard({ title, file }) {
   const styles = useStyles(createStyles);
   const now = useAppStore(selectNow);
   const locale = useLocale();
@@ -21,7 +21,7 @@ export function ImportFileCard({ file }) {
     <Column gap="md" style={styles.card}>
       <Column>
         <Text role="heading" aria-level={2} variant="heading" color="onPrimaryContainer">
-          {`From ${file.sourceName}`}
+          {title}
         </Text>
         <Text variant="secondary" color="onPrimaryContainer">
           {formatDayAndTime(file.exportedAt, now, locale)}
