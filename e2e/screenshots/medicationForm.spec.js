@@ -64,9 +64,13 @@ test('editing a member of a shared limit', async ({ page, openApp, capture }) =>
   await fillField(page, 'Acetaminophen', '650');
   await pressButton(page, 'Save');
   await capture('medication-form-product-change');
-  await pressButton(page, 'Cancel');
+});
+
+test('changing the unit', async ({ page, openApp, capture }) => {
+  await openApp(buildSharedLimit({ dailyMax: 6, maxDaysPer30Days: 14, stock: 18 }));
+  await openEditForm(page, /^Extra\./);
   await pressButton(page, 'Unit');
-  await page.getByRole('radio', { name: 'mL' }).click();
+  await page.getByRole('radio', { name: 'suppositories' }).click();
   await capture('medication-form-unit-change');
 });
 

@@ -32,7 +32,7 @@ export function describeDeletion(data, medication, now) {
     message: `${records.length > 0 ? `This also deletes its ${formatList(records)}. It` : 'This'} can’t be undone.`,
     warning:
       totals.length > 0
-        ? `Its recent doses would stop counting towards ${formatList(totals)}, so another medication could show OK too early. An archived medication still counts.`
+        ? `Its recent doses would stop counting towards ${formatList(totals)}, so another medication could show OK too early. Archived doses still count.`
         : null,
   };
 }

@@ -46,6 +46,7 @@ export function replaceProduct(data, medicationId, { amountsPerUnit, ...changes 
     ...previous,
     clinicalName: replaceStrengthInName(previous, strength),
     conceptId: null,
+    archived: false,
     stock: null,
     refillAlertSent: false,
     replacedMedicationIds: [...previous.replacedMedicationIds, previous.id],

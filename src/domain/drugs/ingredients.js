@@ -6,19 +6,18 @@ import uniq from 'lodash/uniq';
 
 import { normalizeText } from 'utils/text';
 
-/** Salts and dose forms, which follow an ingredient without making it a different one. */
-const SUFFIX_PATTERN = new RegExp(
+const SALT_PATTERN = new RegExp(
   '^(?:hydrochloride|hcl|hydrobromide|hbr|sodium|potassium|calcium|magnesium|lysine|acetate|aspartate|benzoate|' +
-    'besylate|bitartrate|citrate|fumarate|maleate|mesylate|phosphate|saccharate|succinate|sulfate|tartrate|' +
-    'oral|tablets?|capsules?|caplets?|gel|cream|liquid|syrup|spray|inhaler|drops|patch)$',
+    'besylate|bitartrate|citrate|fumarate|maleate|mesylate|phosphate|saccharate|succinate|sulfate|tartrate)$',
 );
 const BRAND_PATTERN = /\[.*\]/g;
+/** RxNorm's quantity before an ingredient, with the word before it if there is one: "8 HR " or "Osmotic 24 HR ". */
+const QUALIFIER_PATTERN = /(^|\()(?:[A-Z]\S* )?[\d.]+ (?:HR|DAY|ML|ACTUAT) (?=[a-z])/g;
 /** The denominator of a strength: "/ml" in "20 mg/ml", or "/5 ml". */
 const DENOMINATOR_PATTERN = /\/ ?[\d.]* ?(?:ml|mg|g|hr|actuat|dose)\b/g;
-/** A leading quantity, with the qualifier before it if there is one: "8 hr " or "osmotic 24 hr ". */
-const QUALIFIER_PATTERN = /^(?:[\d.]+ ml|(?:\S+ )?[\d.]+ (?:hr|day|actuat)) /;
-/** The start of a strength, a closing parenthesis, or the ellipsis of a shortened name. */
-const INGREDIENT_END_PATTERN = /(?:^| )\d|[).]/;
+/** A strength, a closing parenthesis, the ellipsis of a shortened name, or a typed dose form. */
+const INGREDIENT_END_PATTERN =
+  /(?:^| )\d|\)|\.{3}|\b(?:oral|tablets?|capsules?|caplets?|gel|cream|liquid|syrup|spray|inhaler|drops|patch)\b/;
 
 const ALIASES = new Map([
   ['paracetamol', 'acetaminophen'],
@@ -27,17 +26,17 @@ const ALIASES = new Map([
 ]);
 
 function parseIngredient(component) {
-  const [text] = component.trim().replace(QUALIFIER_PATTERN, '').split(INGREDIENT_END_PATTERN);
-  const words = text.trim().split(' ');
-  const baseWords = dropRightWhile(words, (word) => SUFFIX_PATTERN.test(word));
+  const words = component.trim().split(INGREDIENT_END_PATTERN)[0].trim().split(' ');
+  const baseWords = dropRightWhile(words, (word) => SALT_PATTERN.test(word));
   // In "magnesium citrate" the salt is the ingredient.
   return (baseWords.length > 0 ? baseWords : words).join(' ');
 }
 
 /** Returns the ingredients that clinicalName lists, in lower case and without their salts. */
 export function listIngredients(clinicalName) {
-  const text = normalizeText(clinicalName).replace(BRAND_PATTERN, '').replace(DENOMINATOR_PATTERN, '');
-  return uniq(text.split(/[/+({]/).map(parseIngredient)).filter(Boolean);
+  const text = normalizeText(clinicalName.replace(QUALIFIER_PATTERN, '$1').replace(BRAND_PATTERN, ''));
+  const components = text.replace(DENOMINATOR_PATTERN, '').split(/[/+({]/);
+  return uniq(components.map(parseIngredient)).filter(Boolean);
 }
 
 /** Returns the words of text between spaces, in a form that is equal for two names of one ingredient. */

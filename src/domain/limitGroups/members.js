@@ -1,8 +1,4 @@
-import * as z from 'zod';
-
 import { findLatestEvent } from 'domain/eventSeries';
-import { positiveQuantitySchema } from 'domain/schemas';
-import { getPluralUnit } from 'domain/units';
 import { roundAmount } from 'utils/numbers';
 
 export function findGroupMember(group, medicationId) {
@@ -19,11 +15,6 @@ export function isMemberWithDoses(data, medicationId) {
     listMedicationGroups(data, medicationId).length > 0 &&
     findLatestEvent(data.doseEvents, 'medicationId', medicationId) !== null
   );
-}
-
-/** Returns the schema of an amountPerUnit that a form requires. */
-export function createAmountPerUnitSchema(medicationUnit, groupUnit) {
-  return z.number(`Enter the ${getPluralUnit(groupUnit)} in one ${medicationUnit}.`).pipe(positiveQuantitySchema);
 }
 
 /** Returns true if the default amount of medication alone exceeds the dailyMax of group. Only forms reject this. */

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 import { createNumberFieldSchema, createOptionalTextFieldSchema } from 'domain/formFields';
-import { createAmountPerUnitSchema, exceedsSharedMaximum, findGroupMember } from 'domain/limitGroups/members';
+import { exceedsSharedMaximum, findGroupMember } from 'domain/limitGroups/members';
 import { LIMIT_NAMES } from 'domain/limits/violationText';
 import { medicationSchema } from 'domain/schemas';
-import { getPluralUnit } from 'domain/units';
+import { createAmountPerUnitSchema, requireAfterUnitChange } from 'domain/unitFieldSchemas';
 import {
   isUnitChanged,
   listGroupsToRecount,
@@ -15,11 +15,8 @@ import {
 
 const { shape } = medicationSchema;
 
-/** A number that was set in the old unit is required in the new one, so that a change of unit drops no limit. */
-function getNumberSchema(name, values, storedMedication) {
-  const isRequired =
-    isUnitChanged(values, storedMedication) && UNIT_FIELDS.includes(name) && storedMedication[name] !== null;
-  return isRequired ? z.number(`Enter this again in ${getPluralUnit(values.unit)}.`).pipe(shape[name]) : shape[name];
+function getNumberSchema(name, unit, storedMedication) {
+  return UNIT_FIELDS.includes(name) ? requireAfterUnitChange(shape[name], storedMedication, name, unit) : shape[name];
 }
 
 /** Returns the name of a maximum that the default amount exceeds, or null. */
@@ -41,7 +38,7 @@ export function createMedicationFormSchema(values, { storedMedication, groups, l
   const textEntries = OPTIONAL_TEXT_FIELDS.map((name) => [name, createOptionalTextFieldSchema(shape[name])]);
   const numberEntries = NUMBER_FIELDS.map((name) => [
     name,
-    createNumberFieldSchema(getNumberSchema(name, values, storedMedication), locale),
+    createNumberFieldSchema(getNumberSchema(name, values.unit, storedMedication), locale),
   ]);
   const amountEntries = listGroupsToRecount(values, storedMedication, groups).map((group) => [
     group.id,

@@ -46,7 +46,7 @@ export function SharedLimitFormScreen({ route }) {
               />
             ))}
             <Text variant="caption" color="onSurfaceVariant">
-              Copy the amount of the shared ingredient from each label.
+              Copy the ingredient’s amounts from the labels.
             </Text>
           </Card>
         </Section>

@@ -4,10 +4,10 @@ import union from 'lodash/union';
 import * as z from 'zod';
 
 import { createNumberFieldSchema } from 'domain/formFields';
-import { createAmountPerUnitSchema, exceedsSharedMaximum, findGroupMember } from 'domain/limitGroups/members';
+import { exceedsSharedMaximum, findGroupMember } from 'domain/limitGroups/members';
 import { getDisplayName } from 'domain/records';
 import { limitGroupSchema } from 'domain/schemas';
-import { getPluralUnit } from 'domain/units';
+import { createAmountPerUnitSchema, requireAfterUnitChange } from 'domain/unitFieldSchemas';
 import { formatNumberInput } from 'utils/numberInput';
 
 const LIMIT_FIELDS = ['dailyMax', 'minIntervalHours', 'maxDosesPer24Hours', 'maxDaysPer30Days'];
@@ -40,17 +40,16 @@ export function listConvertedMedications(values, medications) {
   return medications.filter(({ id, unit }) => values.medicationIds.includes(id) && unit !== values.unit);
 }
 
-/** A daily maximum and its amounts per unit are entered together, and a change of unit does not drop them. */
+/** A daily maximum requires the amount per unit of each member. */
 function createAmountSchemas(values, { storedGroup, medications, locale }) {
-  const isUnitChanged = Boolean(storedGroup?.dailyMax) && values.unit !== storedGroup.unit;
-  const hasDailyMax = isUnitChanged || values.dailyMax.trim() !== '';
+  const hasDailyMax = values.dailyMax.trim() !== '';
   const amountEntries = listConvertedMedications(values, medications).map(({ id, unit }) => {
     const amountSchema = createAmountPerUnitSchema(unit, values.unit);
     return [id, createNumberFieldSchema(hasDailyMax ? amountSchema : amountSchema.nullable(), locale)];
   });
-  const requiredMaximumSchema = z.number(`Enter this again in ${getPluralUnit(values.unit)}.`).pipe(shape.dailyMax);
+  const dailyMaxSchema = requireAfterUnitChange(shape.dailyMax, storedGroup, 'dailyMax', values.unit);
   return {
-    dailyMax: createNumberFieldSchema(isUnitChanged ? requiredMaximumSchema : shape.dailyMax, locale),
+    dailyMax: createNumberFieldSchema(dailyMaxSchema, locale),
     amountsPerUnit: z.object(Object.fromEntries(amountEntries)),
   };
 }

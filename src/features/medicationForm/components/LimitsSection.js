@@ -6,6 +6,7 @@ import { FormNumberField } from 'components/form';
 import { FieldRow } from 'components/form/FieldRow';
 import { Button, Card, ListCard, ListRow, Row, Section, Text } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
+import { getPluralUnit } from 'domain/units';
 import { UnitAmountField } from 'features/medicationForm/components/UnitAmountField';
 import { CountLimitFields } from 'features/sharedLimits/components/CountLimitFields';
 import { SPACING } from 'styles/theme';
@@ -21,7 +22,7 @@ export function LimitsSection({ form }) {
   return (
     <Section title="Your limits">
       <Card>
-        <FieldRow>
+        <FieldRow suffix={getPluralUnit(values.unit)}>
           <FormNumberField control={control} name="minIntervalHours" label="Minimum interval" suffix="hours" />
           <UnitAmountField form={form} name="dailyMax" label="Daily maximum" />
         </FieldRow>

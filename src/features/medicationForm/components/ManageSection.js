@@ -53,7 +53,7 @@ export function ManageSection({ medication, onDeleted }) {
         <ListRow
           icon={isArchived ? 'undo' : 'archive'}
           title={isArchived ? 'Restore' : 'Archive'}
-          subtitle={isArchived ? 'Put it back on your list' : 'Hide it and pause its reminders. History stays.'}
+          subtitle={isArchived ? 'Put it back on your list' : 'Keeps its history, pauses reminders'}
           trailing={null}
           onPress={toggleArchived}
         />
@@ -67,7 +67,7 @@ export function ManageSection({ medication, onDeleted }) {
         message={message}
         actions={isArchived ? [deleteAction] : [deleteAction, archiveAction]}
       >
-        {warning && <Banner title="It counts towards a shared limit" message={warning} />}
+        {warning && <Banner message={warning} />}
       </ConfirmDialog>
     </Section>
   );

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FormTextField } from 'components/form';
 import { FieldRow } from 'components/form/FieldRow';
 import { MedicationAvatar } from 'components/MedicationAvatar';
-import { AdaptiveCell, AdaptiveRow, Button, Card, IconButton, Text } from 'components/ui';
+import { Button, Card, Column, IconButton, Row, Text } from 'components/ui';
+import { useTheme } from 'contexts/ThemeContext';
+import { SPACING } from 'styles/theme';
 
 export function ProductCard({ form }) {
   const navigation = useNavigation();
+  const { isStacked } = useTheme();
   const { control, values } = form;
   const medicationId = form.storedMedication?.id;
   const [isEditingName, setIsEditingName] = useState(false);
@@ -25,22 +29,29 @@ export function ProductCard({ form }) {
   return (
     <Card>
       {values.conceptId !== '' && !isEditingName ? (
-        <AdaptiveRow>
-          <MedicationAvatar medication={values} size={48} />
-          <AdaptiveCell>
+        <Row>
+          {!isStacked && <MedicationAvatar medication={values} size={48} />}
+          <Column isFlexible>
             <Text weight="semibold">{values.clinicalName}</Text>
             <Text variant="secondary" color="onSurfaceVariant">
               RxNorm {values.conceptId}
             </Text>
-          </AdaptiveCell>
-          <IconButton variant="plain" icon="pen" label="Edit name" onPress={() => setIsEditingName(true)} />
-        </AdaptiveRow>
+          </Column>
+          <IconButton
+            variant="plain"
+            icon="pen"
+            label="Edit name"
+            style={styles.editButton}
+            onPress={() => setIsEditingName(true)}
+          />
+        </Row>
       ) : (
         <FormTextField
           control={control}
           name="clinicalName"
           label="Clinical name"
           placeholder="As it is on the pack"
+          autoFocus={isEditingName}
           autoCorrect={false}
           onChangeText={changeName}
         />
@@ -56,7 +67,21 @@ export function ProductCard({ form }) {
         <FormTextField control={control} name="strength" label="Strength" autoCapitalize="none" autoCorrect={false} />
         <FormTextField control={control} name="form" label="Dosage form" />
       </FieldRow>
-      {medicationId && <Button variant="text" icon="search" label="Search for the product" onPress={openSearch} />}
+      {medicationId && (
+        <Button
+          variant="text"
+          icon="search"
+          label="Search for the product"
+          style={styles.searchButton}
+          onPress={openSearch}
+        />
+      )}
     </Card>
   );
 }
+
+// Each touch target overlaps the space around it.
+const styles = StyleSheet.create({
+  editButton: { marginHorizontal: -SPACING.md },
+  searchButton: { marginVertical: -SPACING.sm },
+});

@@ -4,7 +4,7 @@ import { formatList } from 'utils/text';
 
 const NEW_PRODUCT_MESSAGE =
   'The old one is archived, and its doses still count as they did. Your limits and reminders carry over.';
-const STOCK_MESSAGE = 'Stock doesn’t: count the new pack under Adjust stock.';
+const STOCK_MESSAGE = 'Stock starts afresh: count it under Adjust stock.';
 
 /**
  * Asks what a new strength or amount per unit means for past doses.

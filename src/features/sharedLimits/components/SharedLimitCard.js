@@ -26,7 +26,7 @@ export function SharedLimitCard({ group, onEdit }) {
   return (
     <Card>
       <CardHeader title={group.name}>
-        <Button variant="text" label="Edit" aria-label={`Edit ${group.name}`} onPress={onEdit} />
+        <Button variant="text" icon="pen" label="Edit" aria-label={`Edit ${group.name}`} onPress={onEdit} />
       </CardHeader>
       {usages.map((usage) => (
         // The card's title names the group, so its meters do not.
