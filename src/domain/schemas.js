@@ -38,9 +38,11 @@ function createIntegerSchema(minimum, maximum) {
 
 export const idSchema = z.guid().toLowerCase();
 
-/** Accepts any UTC offset and yields the toISOString form, so that timestamps sort as strings. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
+/** Accepts any UTC offset, also as +0100, and a space for the T. Yields the toISOString form, which sorts as text. */
+export const timestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true }))
   .transform(toTimestamp)
   .refine((timestamp) => timestamp >= EPOCH_TIMESTAMP, 'Choose a date from 1970 to 9999.');
 

@@ -11,10 +11,7 @@ const Tabs = createBottomTabNavigator();
 
 export function TabNavigator() {
   return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Medications" component={MedicationsScreen} />
       <Tabs.Screen name="History" component={HistoryScreen} />
       <Tabs.Screen name="Insights" component={InsightsScreen} />
