@@ -5,8 +5,9 @@
 
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
 
-import { MAX_AMOUNT } from 'domain/constants';
+import { amountSchema } from 'domain/schemas';
 
 /** Stands in for an amount that cannot be read. The time of such a dose still matters for spacing. */
 export const ONE_DOSE = { amount: 1, unit: 'dose', originalUnit: null };
@@ -16,8 +17,11 @@ export function createUnitFields(knownUnit, unitName) {
   return knownUnit ? { unit: knownUnit, originalUnit: null } : { unit: 'unit', originalUnit: unitName };
 }
 
+/** Memoized, because a long history repeats a few amounts. */
+const isValidAmount = memoize((amount) => amountSchema.safeParse(amount).success);
+
 export function isValidQuantity({ amount }) {
-  return amount > 0 && amount <= MAX_AMOUNT;
+  return isValidAmount(amount);
 }
 
 /** Returns the most frequent valid quantity, or null. A unit other than null restricts it to that unit. */
