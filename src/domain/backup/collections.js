@@ -34,6 +34,9 @@ export function hasRecords(data) {
 
 /** Returns collections without the tombstones of records that exist. */
 export function removeObsoleteTombstones(collections) {
-  const recordIds = new Set(LIVE_COLLECTION_NAMES.flatMap((name) => collections[name].map(({ id }) => id)));
-  return { ...collections, tombstones: collections.tombstones.filter(({ id }) => !recordIds.has(id)) };
+  const tombstonesById = indexById(collections.tombstones);
+  for (const name of LIVE_COLLECTION_NAMES) {
+    collections[name].forEach(({ id }) => tombstonesById.delete(id));
+  }
+  return { ...collections, tombstones: [...tombstonesById.values()] };
 }

@@ -9,6 +9,15 @@ import { createTimeSlicer } from 'store/timeSlicing';
 const STALE_PREVIEW_MESSAGE =
   'A dose was logged after this preview was made, so nothing was changed. Go back and start again.';
 
+async function createImportedData(localData, file, mode) {
+  const yieldThread = createTimeSlicer();
+  const collections = applyImport(toCollections(localData), file, mode);
+  await yieldThread();
+  assertIntegrity(collections);
+  await yieldThread();
+  return createAppData(collections);
+}
+
 export function createImportActions({ services, log, getState, enqueueAction, commitData }, repository, recovery) {
   const handleReadFailure = createFailureHandler(
     log,
@@ -50,12 +59,6 @@ export function createImportActions({ services, log, getState, enqueueAction, co
     return { source, file, localData, salvage, previews };
   }
 
-  function createImportedData(localData, file, mode) {
-    const collections = applyImport(toCollections(localData), file, mode);
-    assertIntegrity(collections);
-    return createAppData(collections);
-  }
-
   async function importIntoCurrentData({ source, file, localData }, mode) {
     const { data } = getState();
     // Replace may remove only the doses that the user saw in the preview.
@@ -65,7 +68,7 @@ export function createImportActions({ services, log, getState, enqueueAction, co
     await repository
       .enqueueTask(() => repository.saveBackup('safety', data, source.backupId))
       .catch(handleBackupFailure);
-    await commitData(createImportedData(data, file, mode), 'replace');
+    await commitData(await createImportedData(data, file, mode), 'replace');
   }
 
   /** Backs up the current data, then commits preparedImport once. mode is 'merge' or 'replace'. */
@@ -73,7 +76,7 @@ export function createImportActions({ services, log, getState, enqueueAction, co
     const { file, salvage } = preparedImport;
     return enqueueAction(async () => {
       if (isRecovering()) {
-        await recovery.endRecovery(salvage, createImportedData(salvage.data, file, mode));
+        await recovery.endRecovery(salvage, await createImportedData(salvage.data, file, mode));
       } else {
         await importIntoCurrentData(preparedImport, mode);
       }

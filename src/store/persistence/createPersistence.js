@@ -7,6 +7,7 @@ import {
   formatShardKey,
   listSegmentKeys,
   listStoredShardKeys,
+  prepareManifestRollback,
   readManifest,
   writeManifest,
 } from 'store/persistence/manifest';
@@ -97,13 +98,12 @@ export function createPersistence({ storage, createId }) {
   }
 
   async function replaceManifest(nextManifest) {
+    const rollBackManifest = manifest ? () => writeManifest(storage, manifest) : await prepareManifestRollback(storage);
     try {
       await writeManifest(storage, nextManifest);
     } catch (error) {
       // iOS keeps a value in its memory cache even if the write failed.
-      if (manifest !== null) {
-        await writeManifest(storage, manifest).catch(noop);
-      }
+      await rollBackManifest().catch(noop);
       throw error;
     }
     manifest = nextManifest;

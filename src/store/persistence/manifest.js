@@ -26,6 +26,17 @@ export function writeManifest(storage, manifest) {
   return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
 }
 
+/** Resolves with a function that restores the stored manifest as it is now, even if it is corrupt or absent. */
+export async function prepareManifestRollback(storage) {
+  try {
+    const json = await storage.getItem(MANIFEST_KEY);
+    return () => (json === null ? storage.removeItem(MANIFEST_KEY) : storage.setItem(MANIFEST_KEY, json));
+  } catch {
+    // A value that cannot be read cannot be restored.
+    return async () => {};
+  }
+}
+
 export function formatShardKey(segmentName, commitId, shardIndex) {
   return `${SHARD_KEY_PREFIX}${segmentName}:${commitId}:${shardIndex}`;
 }

@@ -21,7 +21,7 @@ export function createBackupSlice(context) {
   );
   const handleEraseFailure = createFailureHandler(log, 'Erase failed', 'Couldn’t erase everything. Try again.');
   const handleListFailure = createFailureHandler(log, 'Listing backups failed', 'Your backups couldn’t be listed.');
-  /** Saves serialising the same data at each return to the foreground. */
+  /** The data that the latest daily backup is known to hold, so that it is not serialised again on each foreground. */
   let backedUpData = null;
 
   addEffect(createFileCleanupEffect(services, repository));

@@ -49,6 +49,8 @@ it.each([
   ],
   ['times without milliseconds', mapTimestamps((value) => value.replace('.000', ''))],
   ['times with microseconds', mapTimestamps((value) => value.replace('.000', '.000000'))],
+  ['a space between date and time', mapTimestamps((value) => value.replace('T', ' '))],
+  ['offsets without a colon', mapTimestamps((value) => value.replace('Z', '+0000'))],
   ['upper-case ids', validText.replaceAll('5d1c', '5D1C')],
   [
     'other scripts as escapes',

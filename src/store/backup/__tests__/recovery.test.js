@@ -105,6 +105,17 @@ it('loads everything when Try again succeeds', async () => {
   expect(listDoses(store)).toEqual([olderDose, newerDose]);
 });
 
+it.each([
+  ['corrupt', corruptManifest],
+  ['absent', (storage) => storage.removeItem(MANIFEST_KEY)],
+])('does not load a failed Start empty from the memory cache when the manifest was %s', async (_, corruptStorage) => {
+  const { services, store } = await launchAfterCorruption(corruptStorage);
+  services.storage.failWhen(({ type, key }) => type === 'write' && key === MANIFEST_KEY);
+  await expect(store.getState().startEmpty()).rejects.toThrow('nothing was changed');
+
+  await expect(store.getState().retryLoad()).rejects.toThrow('It still can’t be read.');
+});
+
 describe('the recovery backup', () => {
   it('holds the readable shards', async () => {
     const context = await launchAfterCorruption(corruptOlderDose);
