@@ -10,6 +10,7 @@ async function openVoiceScreen(page) {
 }
 
 async function runCommand(page, text) {
+  await page.getByText('Say it or type it').scrollIntoViewIfNeeded();
   await page.getByRole('textbox', { name: 'Command' }).fill(text);
   await page.getByRole('button', { name: 'Run command' }).click();
 }

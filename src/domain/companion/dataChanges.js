@@ -3,7 +3,6 @@
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
-import xor from 'lodash/xor';
 
 /** The fields of a medication that a dose can change. No limit reads them. */
 const DOSE_DEPENDENT_FIELDS = ['stock', 'refillAlertSent', 'waitAlertEnabled'];
@@ -29,5 +28,7 @@ function listUnsharedDoses(data, otherData) {
 
 /** Returns the doses that were added or deleted between previousData and data, and both versions of an edited one. */
 export function listChangedDoses(previousData, data) {
-  return xor(listUnsharedDoses(previousData, data), listUnsharedDoses(data, previousData));
+  const previousDoses = new Set(listUnsharedDoses(previousData, data));
+  const doses = new Set(listUnsharedDoses(data, previousData));
+  return [...previousDoses, ...doses].filter((dose) => previousDoses.has(dose) !== doses.has(dose));
 }

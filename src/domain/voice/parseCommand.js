@@ -29,7 +29,11 @@ function parseLogPhrase(phrase, medications, locale) {
   const isName = (text) => matchMedications(medications, text).length > 0;
 
   const leadingSplits = splits.filter(([head]) => parseSpokenAmount(head, locale));
-  if (leadingSplits.length > 0 && !medications.some((medication) => hasNameStartingWith(medication, phrase))) {
+  if (leadingSplits.length > 0) {
+    if (medications.some((medication) => hasNameStartingWith(medication, phrase))) {
+      // A clinical name can start with a volume, as in "5 ML", which could also be the amount.
+      return { name: phrase, isAmbiguous: leadingSplits.some(([head]) => parseSpokenAmount(head, locale).unit) };
+    }
     const [amountText, name] = leadingSplits.findLast(([, tail]) => isName(tail)) ?? leadingSplits.at(-1);
     return { name: name.replace(/^of /i, ''), amountText };
   }

@@ -13,7 +13,7 @@ export function listExampleCommands(medication) {
     ? describeDose({ amount: medication.defaultAmount, unit: medication.unit }, medication)
     : `[amount] ${name}`;
   return [
-    { icon: 'plus', text: `Log ${dose}`, description: 'With no amount, your usual dose' },
+    { icon: 'plus', text: `Log ${dose}`, description: 'The amount is optional' },
     { icon: 'calculator', text: `Today’s total of ${name}` },
     { icon: 'history', text: `When was my last ${name}?` },
     { icon: 'list-ul', text: 'List my medications' },

@@ -115,6 +115,14 @@ describe('amounts', () => {
     expect(getResponse(sentence)).toMatchObject({ type: 'confirm', text });
   });
 
+  it('asks when an amount is also the start of the name', () => {
+    const medication = buildMedication({ clinicalName: '5 ML lidocaine 20 MG/ML Gel', nickname: 'Gel', unit: 'mL' });
+
+    const { text } = getResponse('Log 5 ml lidocaine', { data: createAppData({ medications: [medication] }) });
+
+    expect(text).toBe('Your usual dose is 2 mL. Log 2 mL of Gel?');
+  });
+
   it('logs a confirmed amount', () => {
     expect(getResponse('Log 400 ibuprofen', { isConfirmed: true })).toMatchObject({
       type: 'log',

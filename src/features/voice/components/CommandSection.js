@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   Column,
+  Icon,
   IconTile,
   ListCard,
   ListRow,
@@ -43,6 +44,7 @@ export function CommandSection({ field, exampleMedication }) {
         </Row>
         <TextField
           label="Command"
+          placeholder="Log…"
           containerRef={containerRef}
           autoCorrect={false}
           enterKeyHint="go"
@@ -61,8 +63,8 @@ export function CommandSection({ field, exampleMedication }) {
               icon={icon}
               title={text}
               subtitle={description}
-              trailing={null}
-              onPress={() => fillField(text)}
+              trailing={exampleMedication && <Icon name="level-up-alt" size={14} color="onSurfaceVariant" />}
+              onPress={exampleMedication && (() => fillField(text))}
             />
           ))}
         </ListCard>

@@ -1,12 +1,13 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, Sheet, SheetContent, Text } from 'components/ui';
+import { Button, Divider, EmptyState, Sheet, SheetContent, Text } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
 import { useMedicationColor, useStyles } from 'contexts/ThemeContext';
 import { formatAmount, toSpokenText } from 'domain/units';
 import { resolveCommand } from 'domain/voice/resolveCommand';
 import { StatusHeader } from 'features/doses/components/SheetHeader';
-import { MedicationStatusList } from 'features/voice/components/MedicationStatusList';
+import { MedicationChoices } from 'features/voice/components/MedicationChoices';
 import { selectData, selectNow } from 'store/selectors';
 import { RADII, SPACING } from 'styles/theme';
 
@@ -31,24 +32,31 @@ function CommandResponse({ command, onRun, onClose }) {
   if (type === 'error') {
     return (
       <SheetContent footer={doneButton}>
-        <EmptyState icon="microphone-slash" title="That didn’t work" message={text} />
+        <EmptyState
+          icon="question"
+          color="onSurfaceVariant"
+          title={command.type === 'log' ? 'Couldn’t log that' : 'Couldn’t answer that'}
+          message={text}
+        />
       </SheetContent>
     );
   }
   if (type === 'choose') {
     return (
       <SheetContent title={text} footer={cancelButton}>
-        <MedicationStatusList
-          medications={medications}
-          onSelect={({ id }) => onRun({ ...command, medicationId: id })}
-        />
+        <MedicationChoices medications={medications} onSelect={({ id }) => onRun({ ...command, medicationId: id })} />
       </SheetContent>
     );
   }
   if (command.type === 'list') {
     return (
       <SheetContent title="Your medications" footer={doneButton}>
-        <MedicationStatusList medications={medications} />
+        {medications.map((medication) => (
+          <Fragment key={medication.id}>
+            <Divider />
+            <StatusHeader medication={medication} data={data} now={now} />
+          </Fragment>
+        ))}
       </SheetContent>
     );
   }
