@@ -14,6 +14,8 @@ import { StockRow } from 'features/history/components/StockRow';
 import { styles } from 'features/history/HistoryScreen.style';
 import { useHistory } from 'features/history/useHistory';
 import { useModal } from 'hooks/useModal';
+import { useStoreWhileFocused } from 'hooks/useStoreWhileFocused';
+import { selectNow } from 'store/selectors';
 
 /** How far beyond the screen the list draws rows, in points. */
 const DRAW_DISTANCE = 250;
@@ -30,14 +32,16 @@ export function HistoryScreen({ route }) {
           <NoHistoryState />
         </TabScreen>
       ) : (
-        <HistoryList {...history} params={route.params} onEditDose={doseEditor.open} />
+        <HistoryList history={history} params={route.params} onEditDose={doseEditor.open} />
       )}
       <DoseEditorSheet modal={doseEditor} />
     </>
   );
 }
 
-function HistoryList({ filter, appliedFilter, rows, hasMoreRows, updateFilter, loadMoreRows, params, onEditDose }) {
+function HistoryList({ history, params, onEditDose }) {
+  const { data, filter, appliedFilter, rows, hasMoreRows, updateFilter, loadMoreRows } = history;
+  const now = useStoreWhileFocused(selectNow);
   const bottomPadding = useTabBottomPadding();
   const listRef = useRef(null);
   // The first frame draws only the visible rows.
@@ -53,9 +57,9 @@ function HistoryList({ filter, appliedFilter, rows, hasMoreRows, updateFilter, l
       case 'day':
         return <DayHeader day={day} entries={entries} filter={appliedFilter} />;
       case 'dose':
-        return <DoseRow dose={event} isFirst={isFirst} isLast={isLast} onEdit={onEditDose} />;
+        return <DoseRow dose={event} data={data} now={now} isFirst={isFirst} isLast={isLast} onEdit={onEditDose} />;
       default:
-        return <StockRow stockEvent={event} isFirst={isFirst} isLast={isLast} />;
+        return <StockRow stockEvent={event} data={data} isFirst={isFirst} isLast={isLast} />;
     }
   }
 

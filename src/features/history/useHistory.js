@@ -4,6 +4,7 @@ import { useAppStore } from 'contexts/AppContext';
 import { EMPTY_HISTORY_FILTER, getHistoryPage, HISTORY_PAGE_SIZE } from 'domain/history/historyPage';
 import { findMedication } from 'domain/records';
 import { listHistoryRows } from 'features/history/listHistoryRows';
+import { useStoreWhileFocused } from 'hooks/useStoreWhileFocused';
 import { selectData, selectToday } from 'store/selectors';
 
 function createState(params, today) {
@@ -20,7 +21,7 @@ function omitMissingMedication(filter, data) {
 
 /** The filter and the rows of the History tab. Each new params object, { medicationId?, day? }, resets the filter. */
 export function useHistory(params) {
-  const data = useAppStore(selectData);
+  const data = useStoreWhileFocused(selectData);
   const today = useAppStore(selectToday);
   const [state, setState] = useState(() => createState(params, today));
   if (state.params !== params) {
@@ -47,6 +48,7 @@ export function useHistory(params) {
   }
 
   return {
+    data,
     filter: omitMissingMedication(state.filter, data),
     /** The filter that produced rows. */
     appliedFilter,

@@ -114,6 +114,17 @@ it('returns to All when the selected medication is deleted', async () => {
   expect(listDoseRowNames()).toEqual([IBUPROFEN_ROW]);
 });
 
+it('shows the changes that were made while the tab was hidden', async () => {
+  const { store } = await openHistory();
+  await openTab('Settings');
+  await act(() => store.getState().deleteMedication(inhaler.id));
+  await pressControl('radio', 'Dark');
+
+  await openTab('History');
+
+  expect(listDoseRowNames()).toEqual([IBUPROFEN_ROW]);
+});
+
 it('shows an edited amount in the row', async () => {
   await openHistory();
 

@@ -2,27 +2,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { MedicationAvatar } from 'components/MedicationAvatar';
 import { Icon, Row, Text } from 'components/ui';
-import { useAppStore, useLocale } from 'contexts/AppContext';
+import { useLocale } from 'contexts/AppContext';
 import { useStyles } from 'contexts/ThemeContext';
 import { describeCrossedLimits, describeDoseDetails, formatDoseTimeWithZone } from 'domain/history/historyText';
-import { getDisplayName } from 'domain/records';
+import { findMedication, getDisplayName } from 'domain/records';
 import { toSpokenText } from 'domain/units';
 import { useDoseActions } from 'features/doses/useDoseActions';
 import { DeletableRow } from 'features/history/components/DeletableRow';
 import { CardSegment, EventSummary } from 'features/history/components/EventRow';
 import { useRunAction } from 'hooks/useRunAction';
-import { selectData, selectMedication, selectNow } from 'store/selectors';
 import { RADII, SPACING } from 'styles/theme';
 
-export function DoseRow({ dose, isFirst, isLast, onEdit }) {
+export function DoseRow({ dose, data, now, isFirst, isLast, onEdit }) {
   const styles = useStyles(createStyles);
-  const data = useAppStore(selectData);
-  const now = useAppStore(selectNow);
-  const medication = useAppStore((state) => selectMedication(state, dose.medicationId));
   const locale = useLocale();
   const { deleteDoseWithUndo } = useDoseActions();
   const runAction = useRunAction();
 
+  const medication = findMedication(data, dose.medicationId);
   const name = getDisplayName(medication);
   const timeText = formatDoseTimeWithZone(dose, locale);
   const details = describeDoseDetails(dose);

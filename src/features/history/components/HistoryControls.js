@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MedicationFilter } from 'components/MedicationFilter';
 import { Banner, Button, Column, DateTimeField, IconButton, SearchField, TabHeader } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
+import { useTheme } from 'contexts/ThemeContext';
 import { MAX_CLINICAL_NAME_LENGTH } from 'domain/constants';
 import { formatHistoryDay } from 'domain/history/historyText';
 import { selectMedication, selectToday } from 'store/selectors';
@@ -12,6 +13,7 @@ import { getDayStartTime, getLocalDay } from 'utils/time';
 export function HistoryControls({ filter, onChange }) {
   const { medicationId, query, lastDay } = filter;
   const navigation = useNavigation();
+  const { isStacked } = useTheme();
   const today = useAppStore(selectToday);
   const isArchived = useAppStore((state) => selectMedication(state, medicationId)?.archived);
 
@@ -25,7 +27,7 @@ export function HistoryControls({ filter, onChange }) {
     <Column gap="md">
       <TabHeader title="History" action={dateAction} />
       <SearchField
-        label="Search names and notes"
+        label={isStacked ? 'Search' : 'Search names and notes'}
         maxLength={MAX_CLINICAL_NAME_LENGTH}
         value={query}
         onChangeText={(text) => onChange({ query: text })}

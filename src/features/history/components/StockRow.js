@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 
 import { IconTile } from 'components/ui';
-import { useAppStore, useLocale } from 'contexts/AppContext';
+import { useLocale } from 'contexts/AppContext';
 import { describeStockEvent } from 'domain/history/historyText';
-import { getDisplayName } from 'domain/records';
+import { findMedication, getDisplayName } from 'domain/records';
 import { toSpokenText } from 'domain/units';
 import { CardSegment, EventSummary } from 'features/history/components/EventRow';
-import { selectMedication } from 'store/selectors';
 import { formatClockTime } from 'utils/timeFormat';
 
 const TILES_BY_REASON = {
@@ -14,8 +13,8 @@ const TILES_BY_REASON = {
   adjust: { icon: 'clipboard-check', color: 'onSurfaceVariant' },
 };
 
-export function StockRow({ stockEvent, isFirst, isLast }) {
-  const medication = useAppStore((state) => selectMedication(state, stockEvent.medicationId));
+export function StockRow({ stockEvent, data, isFirst, isLast }) {
+  const medication = findMedication(data, stockEvent.medicationId);
   const timeText = formatClockTime(Date.parse(stockEvent.at), useLocale());
   const name = getDisplayName(medication);
   const details = describeStockEvent(stockEvent, medication);
