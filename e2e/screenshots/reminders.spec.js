@@ -15,18 +15,21 @@ function setPermission(page, permission) {
 }
 
 test('reminder list and banners', async ({ page, openApp, capture }) => {
+  async function captureBanner(name, permission) {
+    await setPermission(page, permission);
+    await page.getByRole('button', { name: 'Add reminder' }).scrollIntoViewIfNeeded();
+    await capture(name);
+  }
+
   await openApp();
   await openRemindersTab(page);
   await capture('reminders');
-  await setPermission(page, { allowsExactAlarms: false });
-  await capture('reminders-inexact');
-  await setPermission(page, { status: 'denied' });
-  await capture('reminders-denied');
+  await captureBanner('reminders-inexact', { allowsExactAlarms: false });
+  await captureBanner('reminders-denied', { status: 'denied' });
   await page.evaluate(() =>
     globalThis.sincedose.services.notificationScheduler.failWhen((methodName) => methodName === 'schedule'),
   );
-  await setPermission(page, { status: 'granted' });
-  await capture('reminders-failed');
+  await captureBanner('reminders-failed', { status: 'granted' });
 });
 
 test('no reminders', async ({ page, openApp, capture }) => {

@@ -33,8 +33,8 @@ export function ReminderFormScreen({ route }) {
         onSubmit={form.submitForm}
       >
         {medications.length > 0 && <MedicationSection control={form.control} medications={medications} />}
-        <ScheduleSection control={form.control} />
-        <NotificationSection control={form.control} />
+        <ScheduleSection control={form.control} values={form.values} />
+        <NotificationSection control={form.control} medicationId={form.values.medicationId} />
         {reminder && (
           <ListCard>
             <ListRow

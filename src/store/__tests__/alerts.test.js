@@ -1,4 +1,5 @@
 import { selectMedication } from 'store/selectors';
+import { buildExportText, importText } from 'test/backupHelpers';
 import { buildDose, buildLimitGroup, buildMedication, NOW } from 'test/builders';
 import { launchStore } from 'test/createTestStore';
 import { createStoreWithScheduler, deliverNextNotification, runAction } from 'test/notificationHelpers';
@@ -35,6 +36,15 @@ describe('refill alert', () => {
     expect(scheduler.history).toHaveLength(1);
   });
 
+  it('does not fire on an import', async () => {
+    const { scheduler, ...app } = await createStoreWithScheduler({ medications: [medication] });
+
+    await importText(app, buildExportText({ medications: [{ ...medication, stock: 1, refillAlertSent: true }] }));
+    await app.store.getState().waitUntilIdle();
+
+    expect(scheduler.history).toEqual([]);
+  });
+
   it('fires again after a refill', async () => {
     const { store, scheduler } = await launchAndCrossThreshold();
 
@@ -62,7 +72,12 @@ describe('wait alert', () => {
     const { scheduler } = await launchAndEnableAlert();
 
     expect(scheduler.listPending()).toMatchObject([
-      { time: NOW + 2 * HOUR_MS, body: 'Your wait was set to end now. Open Sincedose to check.', repeat: null, action: null },
+      {
+        time: NOW + 2 * HOUR_MS,
+        body: 'Your wait was set to end now. Open Sincedose to check.',
+        repeat: null,
+        action: null,
+      },
     ]);
   });
 

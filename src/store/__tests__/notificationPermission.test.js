@@ -1,3 +1,4 @@
+import { buildExportText, importText } from 'test/backupHelpers';
 import { buildDose, buildMedication, buildReminder, NOW } from 'test/builders';
 import { createStoreWithScheduler, runAction } from 'test/notificationHelpers';
 
@@ -20,6 +21,15 @@ it.each([
 
   expect(scheduler.promptCount).toBe(1);
   expect(store.getState().notificationPermission.status).toBe('granted');
+});
+
+it('requests permission when reminders are imported on a new phone', async () => {
+  const { scheduler, ...app } = await createStoreWithScheduler({}, { status: 'undetermined' });
+
+  await importText(app, buildExportText({ reminders: [buildReminder(null)] }));
+  await app.store.getState().waitUntilIdle();
+
+  expect(scheduler.promptCount).toBe(1);
 });
 
 it('does not request permission at launch, on foreground or when a dose is logged', async () => {

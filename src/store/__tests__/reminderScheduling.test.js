@@ -1,3 +1,4 @@
+import { buildExportText, importText } from 'test/backupHelpers';
 import { buildMedication, buildReminder, NOW } from 'test/builders';
 import { launchStore } from 'test/createTestStore';
 import {
@@ -102,6 +103,24 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await runAction(store, 'handleForeground');
 
     expect(await deliverForDays(scheduler, 2)).toEqual(FIRST_TIMESTAMPS);
+  });
+
+  it('schedules only the imported reminders after an import that replaces the data', async () => {
+    const { scheduler, ...app } = await launchWithReminders([buildReminder(medication, { time: '18:00' })]);
+
+    await importText(app, buildExportText({ medications: [medication], reminders: [reminder] }));
+    await app.store.getState().waitUntilIdle();
+
+    expect(await deliverForDays(scheduler, 2)).toEqual(FIRST_TIMESTAMPS);
+  });
+
+  it('leaves nothing pending or displayed after all data is erased', async () => {
+    const { store, scheduler } = await launchWithReminders([reminder]);
+    await deliverNextNotification(scheduler);
+
+    await runAction(store, 'eraseAllData');
+
+    expect([...scheduler.listPending(), ...scheduler.listDisplayed()]).toEqual([]);
   });
 
   it('doubles nothing after another launch and foreground', async () => {

@@ -4,17 +4,15 @@ import isEqual from 'lodash/isEqual';
 import { listNotificationSources } from 'domain/reminders/notificationSources';
 import { planNotifications } from 'domain/reminders/planNotifications';
 import { setNotificationIds } from 'domain/reminders/reminders';
-import { createTaskQueue } from 'utils/taskQueue';
 
 const listIds = (items) => items.map(({ id }) => id);
 
 /**
  * Returns reconcileNotifications(), which makes the system's queue match the plan for the latest data, and publishes
- * notificationPermission and unscheduledSourceIds. Calls run one at a time and never reject.
+ * notificationPermission and unscheduledSourceIds. It never rejects. The caller runs one call at a time.
  */
 export function createNotificationReconciler({ services, log, getState, setState, applyTransition }) {
   const { notificationScheduler: scheduler } = services;
-  const queue = createTaskQueue();
   // What this process has scheduled under the current permission. Anything else is scheduled again under the same id,
   // because Android still lists a notification as pending after a force stop has removed its alarm.
   const scheduledById = new Map();
@@ -80,9 +78,6 @@ export function createNotificationReconciler({ services, log, getState, setState
   }
 
   async function reconcileNotifications() {
-    if (getState().loadStatus !== 'ready') {
-      return;
-    }
     const { scheduled, unscheduled } = await applyPlan().catch(() => {
       log.warn('The notification queue could not be updated');
       return { scheduled: [], unscheduled: listNotificationSources(getState().data, Date.now()) };
@@ -95,5 +90,5 @@ export function createNotificationReconciler({ services, log, getState, setState
     );
   }
 
-  return () => queue.enqueueTask(reconcileNotifications);
+  return reconcileNotifications;
 }

@@ -2,20 +2,16 @@ import { addReminder, deleteReminder, updateReminder } from 'domain/reminders/re
 import { setWaitAlertEnabled } from 'domain/reminders/waitAlerts';
 import { createMarkAsTakenHandler } from 'store/effects/createMarkAsTakenHandler';
 import { createNotificationEffect } from 'store/effects/createNotificationEffect';
-import { createNotificationReconciler } from 'store/effects/createNotificationReconciler';
 
 export function createReminderSlice(context) {
-  const { services, log, addEffect, applyTransition, loadData, waitUntilIdle } = context;
+  const { services, addEffect, applyTransition, loadData, waitUntilIdle } = context;
   const { notificationScheduler: scheduler } = services;
-  const reconcileNotifications = createNotificationReconciler(context);
-  const requestPermission = () =>
-    scheduler.requestPermission().catch(() => log.warn('Notification permission request failed'));
+  const startEffect = addEffect(createNotificationEffect(context));
 
-  addEffect(createNotificationEffect(context, { requestPermission, reconcileNotifications }));
   scheduler.onAction(createMarkAsTakenHandler(context));
   scheduler.onDelivery(async () => {
     await loadData();
-    await reconcileNotifications();
+    startEffect('reconcile');
     await waitUntilIdle();
   });
 
@@ -31,10 +27,7 @@ export function createReminderSlice(context) {
       applyTransition((data, environment) => deleteReminder(data, reminderId, environment)),
     setWaitAlertEnabled: (medicationId, isEnabled) =>
       applyTransition((data) => setWaitAlertEnabled(data, medicationId, isEnabled)),
-    reconcileNotifications,
-    async requestNotificationPermission() {
-      await requestPermission();
-      await reconcileNotifications();
-    },
+    retryScheduling: () => startEffect('reconcile'),
+    requestNotificationPermission: () => startEffect('prompt'),
   };
 }

@@ -72,6 +72,16 @@ describe('form', () => {
     expect(queryButton('Time, 5:50 PM')).toBeOnTheScreen();
   });
 
+  it('asks before it discards a change', async () => {
+    await openRemindersTab([reminder]);
+    await pressButton(/^9:00 PM/);
+    await pressControl('switch', 'Hide name');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('deletes a reminder after confirmation', async () => {
     await openRemindersTab([reminder]);
     await pressButton(/^9:00 PM/);

@@ -12,7 +12,7 @@ export function NotificationBanner() {
   const { status, allowsExactAlarms = true } = useAppStore((state) => state.notificationPermission) ?? {};
   const hasUnscheduledSource = useAppStore((state) => state.unscheduledSourceIds.length > 0);
   const requestPermission = useAppStore((state) => state.requestNotificationPermission);
-  const reconcileNotifications = useAppStore((state) => state.reconcileNotifications);
+  const retryScheduling = useAppStore((state) => state.retryScheduling);
   const runAction = useRunAction();
   const createAction = (label, task) => ({ label, onPress: () => runAction(task) });
 
@@ -36,7 +36,7 @@ export function NotificationBanner() {
       <Banner
         title="Some notifications aren’t scheduled"
         message="Your phone didn’t accept them, so they won’t arrive."
-        action={createAction('Try again', reconcileNotifications)}
+        action={createAction('Try again', retryScheduling)}
       />
     );
   }

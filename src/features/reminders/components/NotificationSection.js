@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { AppLogo } from 'components/AppLogo';
@@ -10,8 +9,7 @@ import { getReminderText } from 'domain/reminders/notificationText';
 import { selectMedication } from 'store/selectors';
 import { RADII, SPACING } from 'styles/theme';
 
-export function NotificationSection({ control }) {
-  const medicationId = useWatch({ control, name: 'medicationId' });
+export function NotificationSection({ control, medicationId }) {
   const medication = useAppStore((state) => selectMedication(state, medicationId));
   const { value: hideName, onChange: setHideName } = useFormField({ control, name: 'hideName' });
   const { value: enabled, onChange: setEnabled } = useFormField({ control, name: 'enabled' });

@@ -1,5 +1,3 @@
-import { useWatch } from 'react-hook-form';
-
 import { FormNumberField, useFormField } from 'components/form';
 import { Card, ChipGroup, DateTimeField, Field, Section } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
@@ -23,10 +21,9 @@ function getTimePickerDay(today) {
   return getDayStartTime(today + 1) - getDayStartTime(today) === DAY_MS ? today : today + 1;
 }
 
-export function ScheduleSection({ control }) {
+export function ScheduleSection({ control, values }) {
   const now = useAppStore(selectNow);
   const locale = useLocale();
-  const values = useWatch({ control });
   const nextTime = values.enabled && findNextTimeOfForm(values, { now, locale });
   const footnote = nextTime && `Next ${formatOccurrenceDay(nextTime, now)} at ${formatClockTime(nextTime, locale)}.`;
 
