@@ -21,6 +21,15 @@ test('a tap on the last bar shows the total of today and leads to History', asyn
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
 });
 
+test('a tap on the heatmap scrolls the value of that day into view', async ({ page }) => {
+  await page.getByRole('radio', { name: '90 days' }).click();
+  const { x, y, width } = await page.getByRole('slider', { name: 'Doses a day' }).boundingBox();
+
+  await page.mouse.click(x + width / 2, y + 30);
+
+  await expect(page.getByRole('button', { name: 'Wed, Oct 14' })).toBeInViewport({ ratio: 1 });
+});
+
 test('the report of 90 days prints, to e2e/output/report.pdf', async ({ page }) => {
   await page.getByRole('button', { name: 'Report for your doctor' }).click();
   await page.getByRole('switch', { name: 'Include notes' }).click();

@@ -2,13 +2,12 @@ import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SelectedDayButton } from 'components/charts/SelectedDayButton';
 import { usePointResponder } from 'components/charts/usePointResponder';
-import { Column, Icon, Row, Text, Touchable } from 'components/ui';
+import { Column } from 'components/ui';
 import { useServices } from 'contexts/AppContext';
-import { useTheme } from 'contexts/ThemeContext';
 import { describeDayTotal } from 'domain/statistics/statisticsText';
 import { toSpokenText } from 'domain/units';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from 'styles/theme';
 import { formatDay } from 'utils/timeFormat';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -81,41 +80,6 @@ export function DaySelector({ label, days, unit, getIndexAt, renderChart, onOpen
   );
 }
 
-function SelectedDayButton({ dayName, valueText, onPress }) {
-  const { colors } = useTheme();
-  return (
-    <Touchable
-      aria-label={toSpokenText(`${dayName}, ${valueText}, History`)}
-      style={[styles.button, { backgroundColor: colors.surfaceVariant }]}
-      onPress={onPress}
-    >
-      <Row wraps justify="space-between">
-        <Column style={styles.dayText}>
-          <Text variant="secondary" weight="semibold">
-            {dayName}
-          </Text>
-          <Text variant="secondary" color="onSurfaceVariant">
-            {valueText}
-          </Text>
-        </Column>
-        <Row gap="sm">
-          <Text variant="secondary" weight="semibold" color="primary">
-            History
-          </Text>
-          <Icon name="chevron-right" size={12} color="primary" />
-        </Row>
-      </Row>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   drawing: { pointerEvents: 'none' },
-  button: {
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-  },
-  dayText: { maxWidth: '100%' },
 });

@@ -16,7 +16,7 @@ export { ListRow, OptionMark, OptionRow, SwitchRow } from './ListRow';
 export { LabeledValue, Meter } from './Meter';
 export { ProgressRing } from './ProgressRing';
 export { Screen } from './Screen';
-export { useScrollToView } from './ScrollArea';
+export { useRevealView, useScrollToView } from './ScrollArea';
 export { Caption, Section } from './Section';
 export { SelectField } from './SelectField';
 export { Sheet, SheetContent, useSheetDiscardGuard } from './Sheet';

@@ -53,7 +53,8 @@ export function InsightsScreen({ navigation, route }) {
       {medication?.archived && <Note icon="archive" text="Archived. Its past doses still count here." />}
       <SummaryTiles totals={insights.totals} trend={insights.trend} />
       {insights.totals.doseCount > 0 ? (
-        <InsightCards insights={insights} medication={medication} />
+        // The key clears the charts' selected days.
+        <InsightCards key={`${medicationId}/${dayCount}`} insights={insights} medication={medication} />
       ) : (
         <EmptyRange medication={medication} dayCount={dayCount} onChangeDayCount={setDayCount} />
       )}
