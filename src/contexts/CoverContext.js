@@ -12,7 +12,7 @@ export function Coverable({ children }) {
   const cover = useContext(CoverContext);
   return (
     <>
-      <View aria-hidden={cover !== null} style={[styles.content, cover && styles.hidden]}>
+      <View collapsable={false} aria-hidden={cover !== null} style={[styles.content, cover && styles.hidden]}>
         {children}
       </View>
       {cover && <View style={StyleSheet.absoluteFill}>{cover}</View>}

@@ -1,8 +1,24 @@
+import { requireNativeModule } from 'expo';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 const MAX_BLUR_INTENSITY = 1;
+
+/** Android can blank its app switcher only with FLAG_SECURE, which also blocks screenshots. */
+async function setSecureFlag(isCovered) {
+  // The library skips a repeated prevent call, but a recreated activity has lost the flag.
+  await ScreenCapture.allowScreenCaptureAsync();
+  if (isCovered) {
+    await ScreenCapture.preventScreenCaptureAsync();
+  }
+}
+
+function setAppSwitcherBlur(isCovered) {
+  return isCovered
+    ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+    : ScreenCapture.disableAppSwitcherProtectionAsync();
+}
 
 export function createAuthentication() {
   return {
@@ -15,14 +31,9 @@ export function createAuthentication() {
       return success ? 'success' : 'failure';
     },
 
-    /** Android can blank its app switcher only with FLAG_SECURE, which also blocks screenshots. */
-    setAppSwitcherCovered(isCovered) {
-      if (Platform.OS === 'android') {
-        return isCovered ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
-      }
-      return isCovered
-        ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-        : ScreenCapture.disableAppSwitcherProtectionAsync();
-    },
+    setAppSwitcherCovered: Platform.OS === 'android' ? setSecureFlag : setAppSwitcherBlur,
+
+    /** On iOS an open share sheet is above the lock screen, and could still send its file. */
+    dismissShareSheet: () => requireNativeModule('Sincedose').dismissShareSheet(),
   };
 }

@@ -3,6 +3,7 @@ export function createFakeAuthentication(initialResult = 'success') {
   let result = initialResult;
   const authentication = {
     promptCount: 0,
+    shareSheetDismissalCount: 0,
     isAppSwitcherCovered: false,
     async authenticateUser() {
       authentication.promptCount += 1;
@@ -10,6 +11,9 @@ export function createFakeAuthentication(initialResult = 'success') {
     },
     async setAppSwitcherCovered(isCovered) {
       authentication.isAppSwitcherCovered = isCovered;
+    },
+    async dismissShareSheet() {
+      authentication.shareSheetDismissalCount += 1;
     },
     setResult(nextResult) {
       result = nextResult;

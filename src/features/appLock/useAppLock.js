@@ -1,14 +1,20 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
-import { useAppStore, useServices } from 'contexts/AppContext';
+import { useAppStore, useDeviceSetting, useServices } from 'contexts/AppContext';
 import { selectPreferences } from 'store/selectors';
+
+function exitApp() {
+  BackHandler.exitApp();
+  return true;
+}
 
 /** While app lock is on, locks at launch and in the background, and prompts once on each return. */
 export function useAppLock() {
   const { authentication, device } = useServices();
   const { appLockEnabled } = useAppStore(selectPreferences);
   const logWarning = useAppStore((state) => state.logWarning);
+  const isInactive = useDeviceSetting('appState') === 'inactive';
   const [isLocked, setIsLocked] = useState(appLockEnabled);
   const shouldPromptRef = useRef(appLockEnabled);
   const isPromptOpenRef = useRef(false);
@@ -30,6 +36,7 @@ export function useAppLock() {
     // On Android the passcode prompt itself sends the app to the background.
     if (appState === 'background' && appLockEnabled && !isPromptOpenRef.current) {
       Keyboard.dismiss();
+      authentication.dismissShareSheet().catch(() => logWarning('Dismissing the share sheet failed'));
       setIsLocked(true);
       shouldPromptRef.current = true;
     }
@@ -49,5 +56,11 @@ export function useAppLock() {
     authentication.setAppSwitcherCovered(appLockEnabled).catch(() => logWarning('App switcher cover failed'));
   }, [authentication, appLockEnabled, logWarning]);
 
-  return { isLocked, requestUnlock };
+  useEffect(() => {
+    // Android's back button would otherwise close the screens behind the lock.
+    const subscription = isLocked ? BackHandler.addEventListener('hardwareBackPress', exitApp) : null;
+    return () => subscription?.remove();
+  }, [isLocked]);
+
+  return { isLocked, isInAppSwitcher: appLockEnabled && isInactive, requestUnlock };
 }

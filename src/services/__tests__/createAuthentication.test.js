@@ -11,6 +11,7 @@ jest.mock('expo-local-authentication', () => ({
 }));
 jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));
 

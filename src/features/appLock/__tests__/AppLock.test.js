@@ -65,6 +65,23 @@ it('covers an open sheet', async () => {
   expect(screen.getAllByText('Sincedose is locked', { includeHiddenElements: true })).toHaveLength(2);
 });
 
+it('covers an open sheet as soon as the app switcher opens', async () => {
+  const { services } = await renderWithAuthentication('success');
+  await pressButton('Log Ibuprofen');
+
+  await changeDeviceSettings(services, { appState: 'inactive' });
+
+  expect(screen.queryByText('Ibuprofen')).not.toBeOnTheScreen();
+});
+
+it('dismisses the share sheet when it locks', async () => {
+  const { services } = await renderWithAuthentication('success');
+
+  await changeDeviceSettings(services, { appState: 'background' });
+
+  expect(services.authentication.shareSheetDismissalCount).toBe(1);
+});
+
 it('keeps the input of a sheet while locked', async () => {
   const { services } = await renderWithAuthentication('success');
   await pressButton('Log Ibuprofen');
