@@ -3,6 +3,7 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from 'App';
+import { TAB_ROLE } from 'navigation/TabBar';
 import { createAppStore } from 'store/createAppStore';
 import { NOW } from 'test/builders';
 import { seedStorage } from 'test/createTestStore';
@@ -53,7 +54,7 @@ export function pressButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function longPressButton(name) {

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+/** iOS is still dismissing a modal just after it unmounts, and drops anything that is presented meanwhile. */
+const NATIVE_DISMISSAL_MS = 100;
 const CLOSED_STATE = { phase: 'closed', value: null, onClosed: null };
 
 /** Holds the state of one Sheet or ConfirmDialog. value is the argument of open, kept until the modal has closed. */
@@ -20,7 +22,9 @@ export function useModal() {
     closeThen: startClosing,
     handleHidden() {
       setState(CLOSED_STATE);
-      state.onClosed?.();
+      if (state.onClosed) {
+        setTimeout(state.onClosed, NATIVE_DISMISSAL_MS);
+      }
     },
   };
 }

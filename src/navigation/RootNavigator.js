@@ -18,6 +18,9 @@ import { TabNavigator } from 'navigation/TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// The full-screen back gesture of iOS 26 would take a drag across a chart. The edge swipe remains.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SCREENS = {
   Tabs: TabNavigator,
   MedicationDetail: MedicationDetailScreen,
@@ -40,7 +43,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

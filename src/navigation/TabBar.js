@@ -10,6 +10,9 @@ import { useStyles, useTheme } from 'contexts/ThemeContext';
 import { createStyles } from 'navigation/TabBar.style';
 import { SPACING } from 'styles/theme';
 
+/** iOS has no accessibility trait for a tab. */
+export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
+
 const ICONS_BY_TAB = {
   Medications: 'pills',
   History: 'history',
@@ -70,7 +73,7 @@ function Tab({ name, isSelected, ...props }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={name}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

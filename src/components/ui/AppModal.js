@@ -1,10 +1,11 @@
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useContext } from 'react';
+import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { Coverable } from 'contexts/CoverContext';
+import { Coverable, CoverContext } from 'contexts/CoverContext';
 import { useCountAsOpenModal } from 'contexts/ModalCountContext';
 import { useReloadBlocker } from 'contexts/ReloadContext';
 
@@ -21,6 +22,7 @@ export function AppModal({ modal, ...props }) {
 function VisibleModal({ modal, label, isSheet = false, onRequestClose = modal.close, children }) {
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
+  const isCovered = useContext(CoverContext) !== null;
   const slides = isSheet && !isMotionReduced;
   useReloadBlocker();
   useCountAsOpenModal();
@@ -43,18 +45,26 @@ function VisibleModal({ modal, label, isSheet = false, onRequestClose = modal.cl
       statusBarTranslucent
       navigationBarTranslucent
       style={styles.modal}
-      onBackButtonPress={onRequestClose}
+      onBackButtonPress={isCovered ? BackHandler.exitApp : onRequestClose}
       onModalHide={modal.handleHidden}
     >
       {/* A closing modal ignores touches, so that its button cannot be pressed a second time. */}
       <GestureHandlerRootView style={[styles.fill, modal.phase === 'closing' && styles.inert]}>
         <Coverable>
           <KeyboardAvoidingView
+            collapsable={false}
             behavior="padding"
             style={[styles.fill, { justifyContent: isSheet ? 'flex-end' : 'center' }]}
             onAccessibilityEscape={onRequestClose}
           >
-            <Pressable role="button" aria-label="Close" style={StyleSheet.absoluteFill} onPress={onRequestClose} />
+            {/* Without onAccessibilityTap, VoiceOver taps the centre of the backdrop, which is inside the dialog. */}
+            <Pressable
+              role="button"
+              aria-label="Close"
+              style={StyleSheet.absoluteFill}
+              onPress={onRequestClose}
+              onAccessibilityTap={onRequestClose}
+            />
             {children}
           </KeyboardAvoidingView>
         </Coverable>

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -39,7 +40,7 @@ export function ChipGroup({ label, options, value, onChange, color, layout = 'fi
 
 /** Scrolls no further than it takes to show the whole chip and the start of the next. */
 function scrollToChip(scrollView, { x, width }, windowWidth, animated) {
-  scrollView?.scrollTo({ x: Math.max(0, x + width + 3 * SPACING.lg - windowWidth), animated });
+  scrollView?.scrollTo({ x: clamp(x + width + 3 * SPACING.lg - windowWidth, 0, x), animated });
 }
 
 function ScrollingChips({ label, options, value, renderChip }) {
@@ -75,7 +76,6 @@ function ScrollingChips({ label, options, value, renderChip }) {
         {options.map((option) => (
           <View
             key={String(option.value)}
-            style={{ maxWidth: windowWidth - 3 * SPACING.lg }}
             onLayout={(event) => handleChipLayout(option.value, event.nativeEvent.layout)}
           >
             {renderChip(option)}
