@@ -1,15 +1,15 @@
 import sortBy from 'lodash/sortBy';
 
 import { ChipGroup } from 'components/ui';
-import { useAppStore } from 'contexts/AppContext';
 import { useTheme } from 'contexts/ThemeContext';
 import { getDisplayName } from 'domain/records';
+import { useStoreWhileFocused } from 'hooks/useStoreWhileFocused';
 import { getMedicationColor } from 'styles/theme';
 
 /** A choice between All, for which medicationId is null, and each medication. Archived ones come last. */
 export function MedicationFilter({ medicationId, onChange }) {
   const theme = useTheme();
-  const medications = useAppStore((state) => state.data.medications);
+  const medications = useStoreWhileFocused((state) => state.data.medications);
   const medicationOptions = sortBy(medications, 'archived').map((medication) => ({
     value: medication.id,
     label: `${getDisplayName(medication)}${medication.archived ? ' (archived)' : ''}`,

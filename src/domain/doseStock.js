@@ -36,7 +36,10 @@ function getDeductedAmount(data, dose) {
 
 /** Returns true if stock reached 0 before the whole of dose was deducted. */
 export function isDeductionClamped(data, dose) {
-  return listStockEvents(data, dose).length > 0 && getDeductedAmount(data, dose) < getStockAmount(data, dose);
+  const isStockEmpty = findMedication(data, dose.medicationId).stock === 0;
+  return (
+    isStockEmpty && listStockEvents(data, dose).length > 0 && getDeductedAmount(data, dose) < getStockAmount(data, dose)
+  );
 }
 
 export function deductLoggedDose(data, dose, environment) {

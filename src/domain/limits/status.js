@@ -45,7 +45,7 @@ function getWaitStartTime(blockingViolation, scopeEntries, now) {
 }
 
 /** Returns the latest dose of medication or of a product that it replaced, or null. */
-function findLastDose(data, medication) {
+export function findLastDose(data, medication) {
   const lastDoses = createOwnScope(data, medication).members.map((member) =>
     findLatestEvent(data.doseEvents, 'medicationId', member.medication.id),
   );

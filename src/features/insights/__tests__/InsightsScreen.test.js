@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from 'navigation/TabBar';
 import { buildDose, buildMedication, NOW } from 'test/builders';
 import { advanceTime, openTab, pressButton, pressControl, renderApp, settleApp } from 'test/renderApp';
 import { DAY_MS, MINUTE_MS } from 'utils/time';
@@ -51,7 +52,7 @@ it('selects the nearest day on a tap, and leads to History', async () => {
   sendTouch('responderRelease', 0);
   await pressButton('Fri, Dec 11, No doses, History');
 
-  expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'History' })).toBeSelected();
 });
 
 it('moves the selection only once a touch has moved sideways', async () => {
@@ -79,7 +80,7 @@ it('opens History on the activate action', async () => {
   performAction(getChart(), 'activate');
   await settleApp();
 
-  expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'History' })).toBeSelected();
 });
 
 it('moves the range when the date changes', async () => {

@@ -1,6 +1,6 @@
-import { useAppStore } from 'contexts/AppContext';
 import { getDisplayName } from 'domain/records';
 import { StatisticTile, TileRow } from 'features/insights/components/StatisticTile';
+import { useStoreWhileFocused } from 'hooks/useStoreWhileFocused';
 import { selectMedication } from 'store/selectors';
 import { formatDay, formatDuration, formatSpokenDuration } from 'utils/timeFormat';
 
@@ -8,7 +8,7 @@ const MAX_FIGURE_LENGTH = '23h 59m'.length;
 
 /** gaps is the result of getDoseGaps. */
 export function GapTiles({ gaps: { medianMs, shortest }, isForAllMedications }) {
-  const medication = useAppStore((state) => selectMedication(state, shortest.medicationId));
+  const medication = useStoreWhileFocused((state) => selectMedication(state, shortest.medicationId));
   const dayText = `on ${formatDay(shortest.day, 'MMM D')}`;
 
   return (
