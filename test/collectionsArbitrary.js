@@ -56,15 +56,19 @@ const doseFields = {
   reliefRating: fc.constantFrom(...RELIEF_RATINGS),
 };
 
-const stockCountFields = {
-  id: fc.constant(null).map(createSequentialId),
-  delta: amount,
-  unit,
-  reason: fc.constant('adjust'),
-  at: timestamp,
-  doseId: fc.uuid(),
-  countedStock: amount,
-};
+const createMember = (medication) => createRecord({ medicationId: fc.constant(medication.id), amountPerUnit: amount });
+
+const createStockCount = (medication) =>
+  createRecord({
+    id: fc.constant(null).map(createSequentialId),
+    medicationId: fc.constant(medication.id),
+    delta: amount,
+    unit: fc.constant(medication.unit),
+    reason: fc.constant('adjust'),
+    at: timestamp,
+    doseId: fc.uuid(),
+    countedStock: amount,
+  });
 
 const reminderFields = {
   kind: fc.constantFrom('once', 'daily', 'weekly', 'custom'),
@@ -91,16 +95,13 @@ const preferenceFields = {
 
 /** Generates valid collections in which every field of every record is set. */
 export const collectionsArbitrary = createRecords(medicationFields, 1).chain((medications) => {
-  const medicationIds = medications.map(({ id }) => id);
-  const medicationId = fc.constantFrom(...medicationIds);
-  const createPerMedication = (fields) =>
-    fc.tuple(...medicationIds.map((id) => createRecord({ medicationId: fc.constant(id), ...fields })));
-  const members = createPerMedication({ amountPerUnit: amount });
+  const medicationId = fc.constantFrom(...medications.map(({ id }) => id));
+  const members = fc.tuple(...medications.map(createMember));
 
   return createRecord({
     medications: fc.constant(medications),
     doseEvents: createRecords({ medicationId, ...doseFields }),
-    stockEvents: createPerMedication(stockCountFields),
+    stockEvents: fc.tuple(...medications.map(createStockCount)),
     reminders: createRecords({ medicationId, ...reminderFields }),
     limitGroups: createRecords({ name: text, members, unit, ...limits, updatedAt: timestamp }),
     tombstones: createRecords({ deletedAt: timestamp }),
