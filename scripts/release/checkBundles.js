@@ -46,6 +46,10 @@ describe('bundles', () => {
 
       assert.deepEqual(sourcesOutsideSrc, ['/index.js']);
     });
+
+    it(`${platform} holds one build of react-hook-form`, () => {
+      assert.equal(sources.filter((source) => source.startsWith('/node_modules/react-hook-form/')).length, 1);
+    });
   }
 
   it('ship only the fonts and the icon set that the app uses', () => {
