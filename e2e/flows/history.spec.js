@@ -37,3 +37,14 @@ test('neither deletes nor edits a dose after a short swipe', async ({ page }) =>
   await expect(row).toBeInViewport({ ratio: 0.99 });
   await expect(page.getByText('Edit dose')).toBeHidden();
 });
+
+test('loads earlier months while it scrolls to the first dose', async ({ page }) => {
+  await page.getByRole('heading', { name: 'Today, 3 doses' }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(page.getByText('Tap a dose to edit it')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+
+  await expect(page.getByRole('heading', { name: /, Jul \d+/ }).first()).toBeVisible();
+});
