@@ -50,14 +50,16 @@ export function createProduct(concept) {
   const ingredientCount = contents.split(' / ').length;
   // RxNorm lists a combination's strengths in an order, and often in parts, that its label does not use.
   const plainStrength = ingredientCount === 1 ? strength : null;
+  const clinicalName = getClinicalName(concept, contents);
   return {
-    title: contents,
+    // The synonym states the strength on the label, which a long name can split among several salts.
+    title: clinicalName === concept.synonym ? clinicalName : contents,
     subtitle: [form, brand].filter(Boolean).join(' · '),
     isPack,
     ingredientCount,
     brand,
     fields: {
-      clinicalName: getClinicalName(concept, contents),
+      clinicalName,
       conceptId: concept.rxcui,
       strength: plainStrength && plainStrength.replace(/[A-Z]+/g, (unit) => UNIT_SPELLINGS[unit] ?? unit),
       form: isPack ? null : form,
@@ -79,7 +81,7 @@ export function listRankedProducts(concepts, query) {
     (product) => product.brand ?? '',
     getFormRank,
     (product) => product.fields.form,
-    (product) => parseFloat(product.fields.strength),
+    (product) => parseFloat(product.fields.strength ?? product.title.match(/[\d.]+ MG/)?.[0]),
     (product) => product.title,
   ]);
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, ChipGroup, SearchField, StackScreen } from 'components/ui';
+import { useTheme } from 'contexts/ThemeContext';
 import { MAX_CLINICAL_NAME_LENGTH } from 'domain/constants';
 import { SearchResults } from 'features/drugSearch/components/SearchResults';
 import { useDrugSearch } from 'features/drugSearch/useDrugSearch';
@@ -9,6 +10,7 @@ import { useDrugSearch } from 'features/drugSearch/useDrugSearch';
 /** The first step of adding a medication. With params.medicationId it returns its result to that medication's form. */
 export function DrugSearchScreen({ navigation, route }) {
   const { medicationId } = route.params ?? {};
+  const { isStacked } = useTheme();
   const [text, setText] = useState('');
   const search = useDrugSearch(text);
 
@@ -29,14 +31,14 @@ export function DrugSearchScreen({ navigation, route }) {
     }
   }
 
+  // At large text a footer above the keyboard would leave no room for results, so the button scrolls with them.
+  const manualButton = <Button variant="outlined" icon="pen" label="Enter manually" onPress={enterManually} />;
+
   return (
-    <StackScreen
-      title={medicationId ? 'Find medication' : 'Add medication'}
-      footer={<Button variant="outlined" icon="pen" label="Enter manually" onPress={enterManually} />}
-    >
+    <StackScreen title={medicationId ? 'Find medication' : 'Add medication'} footer={!isStacked && manualButton}>
       <SearchField
         autoFocus
-        label="Search by name or brand"
+        label={isStacked ? 'Search' : 'Search by name or brand'}
         hint="Searches go to the U.S. National Library of Medicine."
         maxLength={MAX_CLINICAL_NAME_LENGTH}
         value={text}
@@ -52,6 +54,7 @@ export function DrugSearchScreen({ navigation, route }) {
         />
       )}
       <SearchResults search={search} onPick={pickProduct} />
+      {isStacked && manualButton}
     </StackScreen>
   );
 }

@@ -40,8 +40,12 @@ describe('createProduct', () => {
     expect(getFields(name)).toMatchObject({ strength, form });
   });
 
-  it('uses the synonym of a name over 120 characters', () => {
-    expect(getFields(LONG_NAME, 'Coldaway Oral Tablet').clinicalName).toBe('Coldaway Oral Tablet');
+  it('lists and saves a name over 120 characters under its synonym', () => {
+    const synonym = 'Coldaway Oral Tablet';
+
+    const product = createProduct({ rxcui: '1', name: LONG_NAME, synonym });
+
+    expect(product).toMatchObject({ title: synonym, fields: { clinicalName: synonym } });
   });
 
   it('shortens visibly and keeps the form and brand when the synonym is also too long', () => {
