@@ -1,5 +1,6 @@
 // storedMedication is the medication as it was when the form opened, or null for a new one.
 
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 
@@ -34,12 +35,15 @@ export function isUnitChanged(values, storedMedication) {
   return storedMedication !== null && values.unit !== storedMedication.unit;
 }
 
-/** Returns true if values state another strength or another RxNorm product. Filling in a blank is not a change. */
+/** Returns true if values state another strength, in its field or in the name, or another RxNorm product. */
 export function isProductChanged(values, storedMedication) {
-  const { strength, conceptId } = storedMedication ?? {};
-  const isOtherStrength = Boolean(strength) && !isSameStrength(values.strength, strength);
+  if (storedMedication === null) {
+    return false;
+  }
+  const { clinicalName, strength, conceptId } = storedMedication;
+  const hasOtherNumbers = !isEqual(values.clinicalName.match(/\d+/g), clinicalName.match(/\d+/g));
   const isOtherConcept = Boolean(conceptId && values.conceptId) && values.conceptId !== conceptId;
-  return isOtherStrength || isOtherConcept;
+  return !isSameStrength(values.strength, strength) || hasOtherNumbers || isOtherConcept;
 }
 
 /** Returns the groups, among those of the medication, whose amountPerUnit the user has to enter again. */

@@ -1,6 +1,7 @@
 import { RecordNotFoundError } from 'domain/errors';
 import { getMedicationStatus } from 'domain/limits/status';
 import { findMedication, findTombstone } from 'domain/records';
+import { MANIFEST_KEY } from 'store/persistence/manifest';
 import { buildReminder, NOW } from 'test/builders';
 import { buildSharedLimit } from 'test/buildSharedLimit';
 import { createTestStore, launchStore } from 'test/createTestStore';
@@ -148,6 +149,15 @@ describe('a new product', () => {
     const second = await actions.replaceProduct(medication.id, { strength: '650 mg' });
 
     expect(getStatus(second.medication).kind).toBe('wait');
+  });
+
+  it('is saved in one commit', async () => {
+    const { actions, services, extra } = await createStoreWithGroup();
+    const setItem = jest.spyOn(services.storage, 'setItem');
+
+    await actions.replaceProduct(extra.id, { strength: '325 mg' });
+
+    expect(setItem.mock.calls.filter(([key]) => key === MANIFEST_KEY)).toHaveLength(1);
   });
 
   it('takes over the reminders', async () => {

@@ -85,3 +85,12 @@ it.each([
 
   expect(submitEdit(extra, { strength }, { groups: [group] }).errors).toEqual(expectedErrors);
 });
+
+it.each([{ strength: '650 mg' }, { clinicalName: 'acetaminophen 650 MG Oral Tablet' }])(
+  'requires the amount per unit after the edit %j of a member without a strength',
+  (editedValues) => {
+    const { extra, group } = buildSharedLimit({ strength: null });
+
+    expect(submitEdit(extra, editedValues, { groups: [group] }).errors).toHaveProperty('amountsPerUnit');
+  },
+);

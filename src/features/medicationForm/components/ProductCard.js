@@ -30,7 +30,7 @@ export function ProductCard({ form }) {
     <Card>
       {values.conceptId !== '' && !isEditingName ? (
         <Row>
-          {!isStacked && <MedicationAvatar medication={values} size={48} />}
+          {!isStacked && <MedicationAvatar medication={values} size={44} />}
           <Column isFlexible>
             <Text weight="semibold">{values.clinicalName}</Text>
             <Text variant="secondary" color="onSurfaceVariant">
