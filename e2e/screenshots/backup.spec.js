@@ -60,10 +60,10 @@ test('backups and restore', async ({ page, openApp, capture }) => {
   await clickButton(page, /^Restore/);
   await capture('restore-preview');
   await failFileCall(page, 'writeBackup');
-  await clickButton(page, 'Replace my data');
+  await clickButton(page, 'Replace and remove 2 doses');
   await capture('restore-failed');
   await failFileCall(page, null);
-  await clickButton(page, 'Replace my data');
+  await clickButton(page, 'Replace and remove 2 doses');
   await capture('restore-complete');
 });
 

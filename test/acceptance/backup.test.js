@@ -132,7 +132,7 @@ describe('a backup in the list', () => {
     await openLatestBackup();
 
     await pressButton(/^Restore/);
-    await pressButton('Replace my data');
+    await pressButton('Replace and remove 1 dose');
 
     expect(listDoses(store)).toHaveLength(10);
   });

@@ -26,7 +26,7 @@ export function RecoveryOptionsScreen({ navigation }) {
         icon="life-ring"
         color="onWarningContainer"
         title="Your data couldn’t be read"
-        message="Sincedose changes nothing until you choose. If trying again doesn’t help, restarting your phone may."
+        message="Sincedose changes nothing until you choose. If trying again doesn’t help, restart your phone."
       />
       <ListCard>
         <ListRow

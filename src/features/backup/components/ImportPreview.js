@@ -10,6 +10,7 @@ import { ImportFileCard } from 'features/backup/components/ImportFileCard';
 import { ImportResult } from 'features/backup/components/ImportResult';
 import { describeWarnings } from 'features/backup/importText';
 import { useSubmit } from 'hooks/useSubmit';
+import { formatCount } from 'utils/text';
 
 const MODES = {
   merge: {
@@ -30,6 +31,11 @@ const MODES = {
 function getDefaultMode({ source, localData, salvage }) {
   const isRestore = Boolean(source.backupId) && !salvage;
   return isRestore || !hasRecords(localData) ? 'replace' : 'merge';
+}
+
+/** The label names a removal, because with large text the warning can be out of view. */
+function getButtonLabel({ title, buttonLabel }, removedDoseCount) {
+  return removedDoseCount > 0 ? `${title} and remove ${formatCount(removedDoseCount, 'dose')}` : buttonLabel;
 }
 
 /** title is "Import" or "Restore". preparedImport is a result of the action prepareImport. */
@@ -60,14 +66,15 @@ export function ImportPreview({ title, preparedImport }) {
   const { medications, doseEvents } = preview.changeCounts;
   const footer = (
     <Button
-      label={MODES[mode].buttonLabel}
+      label={getButtonLabel(MODES[mode], doseEvents.removed)}
       color={medications.removed + doseEvents.removed > 0 ? 'error' : 'primary'}
       disabled={!preview.hasChanges && !salvage}
       onPress={submit}
     />
   );
+  // The key resets the scroll position, so that an error is in view.
   return (
-    <StackScreen title={title} footer={footer}>
+    <StackScreen key={errorMessage} title={title} footer={footer}>
       <ErrorBanner message={errorMessage} />
       <ImportFileCard title={source.backupId ? 'Backup on this phone' : `From ${file.sourceName}`} file={file} />
       <ListCard role="radiogroup" aria-label="Merge or replace">
