@@ -7,7 +7,16 @@ import { buildExportText, corruptShard } from 'test/backupHelpers';
 import { buildDose, buildMedication, getTimestampHoursAgo } from 'test/builders';
 import { listDoses } from 'test/createTestStore';
 import medTimerBackup from 'test/fixtures/medTimerBackup.json';
-import { advanceTime, launchApp, longPressButton, openTab, pressButton, pressControl, renderApp } from 'test/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  longPressButton,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  settleApp,
+} from 'test/renderApp';
 
 const medications = ['Ibuprofen', 'Inhaler', 'Migraine'].map((nickname) => buildMedication({ nickname }));
 const doseEvents = range(10).map((index) => buildDose(medications[index % 3], { hoursAgo: 1 + index * 13 }));
@@ -23,6 +32,12 @@ async function readChartShapes() {
   await openTab('Insights');
   const shapes = screen.getAllByRole('adjustable').flatMap((chart) => chart.findAll(({ type }) => /^RNSVG/.test(type)));
   return shapes.map(({ props: { d, x, y, height, fill } }) => ({ d, x, y, height, fill }));
+}
+
+/** The action starts only after its sheet has closed. */
+async function pressSheetAction(name) {
+  await pressButton(name);
+  await settleApp();
 }
 
 async function renderBackedUpApp() {
@@ -120,18 +135,18 @@ it('writes the daily backup only after the first screen has been shown', async (
 });
 
 describe('a backup in the list', () => {
-  async function openLatestBackup() {
+  async function actOnLatestBackup(actionName) {
     await openTab('Settings');
     await pressButton('Backups, 1 saved · latest today');
     await pressButton(/^Today, 3:40 PM/);
+    await pressSheetAction(actionName);
   }
 
   it('can be restored', async () => {
     const { store } = await renderBackedUpApp();
     await longPressButton('Log Ibuprofen');
-    await openLatestBackup();
 
-    await pressButton(/^Restore/);
+    await actOnLatestBackup(/^Restore/);
     await pressButton('Replace and remove 1 dose');
 
     expect(listDoses(store)).toHaveLength(10);
@@ -139,9 +154,8 @@ describe('a backup in the list', () => {
 
   it('can be shared', async () => {
     const { services } = await renderBackedUpApp();
-    await openLatestBackup();
 
-    await pressButton(/^Share/);
+    await actOnLatestBackup(/^Share/);
 
     const [text] = services.files.backupTexts.values();
     expect(services.files.sharedFiles).toEqual([
@@ -151,9 +165,8 @@ describe('a backup in the list', () => {
 
   it('can be deleted', async () => {
     await renderBackedUpApp();
-    await openLatestBackup();
 
-    await pressButton('Delete');
+    await actOnLatestBackup('Delete');
     await pressButton('Delete backup');
 
     expect(screen.getByText('No backups on this phone')).toBeOnTheScreen();
@@ -165,7 +178,7 @@ describe('the recovery screen', () => {
     const { store } = await launchWithCorruptDoses();
     await pressButton(/^Restore a backup/);
     await pressButton(/^Today, 3:40 PM/);
-    await pressButton(/^Restore,/);
+    await pressSheetAction(/^Restore,/);
 
     await pressButton('Merge with my data');
 

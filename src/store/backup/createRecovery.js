@@ -5,13 +5,11 @@ import { listUnreadKeys, salvageRecords } from 'store/persistence/salvage';
 /** Creates the two steps by which a recovery ends without the stored data. Call them inside the action queue. */
 export function createRecovery({ services, persistence, log, getState, commitData, runEffects }, repository) {
   const handleReadFailure = createFailureHandler(
-    log,
-    'Salvage failed',
+    () => log.error('Salvage failed'),
     'Your phone’s storage isn’t responding, so nothing was changed. Restart your phone and try again.',
   );
   const handleBackupFailure = createFailureHandler(
-    log,
-    'Recovery backup failed',
+    () => log.error('Recovery backup failed'),
     `Couldn’t save a copy of your data first, so nothing was changed. ${FREE_SPACE_HINT}`,
   );
 

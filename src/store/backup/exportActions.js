@@ -5,8 +5,7 @@ import { toTimestamp } from 'utils/time';
 
 export function createExportActions({ services, log, getState }, repository) {
   const handleFailure = createFailureHandler(
-    log,
-    'Sharing an export failed',
+    () => log.error('Sharing an export failed'),
     `Couldn’t share the file. ${FREE_SPACE_HINT}`,
   );
 

@@ -20,13 +20,11 @@ async function createImportedData(localData, file, mode) {
 
 export function createImportActions({ services, log, getState, enqueueAction, commitData }, repository, recovery) {
   const handleReadFailure = createFailureHandler(
-    log,
-    'Reading an import failed',
+    () => log.error('Reading an import failed'),
     'The file couldn’t be read. Try again.',
   );
   const handleBackupFailure = createFailureHandler(
-    log,
-    'Safety backup failed',
+    () => log.error('Safety backup failed'),
     `Couldn’t back up your current data first, so nothing was changed. ${FREE_SPACE_HINT}`,
   );
   const isRecovering = () => getState().loadStatus === 'recovery';

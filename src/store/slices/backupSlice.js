@@ -15,12 +15,17 @@ export function createBackupSlice(context) {
   const repository = createBackupRepository(context);
   const recovery = createRecovery(context, repository);
   const handleDeleteFailure = createFailureHandler(
-    log,
-    'Deleting a backup failed',
+    () => log.error('Deleting a backup failed'),
     'Couldn’t delete the backup. Try again.',
   );
-  const handleEraseFailure = createFailureHandler(log, 'Erase failed', 'Couldn’t erase everything. Try again.');
-  const handleListFailure = createFailureHandler(log, 'Listing backups failed', 'Your backups couldn’t be listed.');
+  const handleEraseFailure = createFailureHandler(
+    () => log.error('Erase failed'),
+    'Couldn’t erase everything. Try again.',
+  );
+  const handleListFailure = createFailureHandler(
+    () => log.error('Listing backups failed'),
+    'Your backups couldn’t be listed.',
+  );
   /** The data that the latest daily backup is known to hold, so that it is not serialised again on each foreground. */
   let backedUpData = null;
 
