@@ -1,6 +1,5 @@
 // docs/voice-and-watch.md defines the snapshot. Fields are listed one by one, so that no note can enter it.
 
-import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 
 import { findNearestColor } from 'domain/appearance';
@@ -9,7 +8,7 @@ import { SNAPSHOT_VERSION } from 'domain/companion/readSnapshot';
 import { listStatusPeriods } from 'domain/companion/statusPeriods';
 import { listEventsWhere, listLatestEvents } from 'domain/eventSeries';
 import { getLookbackMs, listScopes } from 'domain/limits/scopes';
-import { getMedicationStatus } from 'domain/limits/status';
+import { findLastDose } from 'domain/limits/status';
 import { findMedication, getDisplayName } from 'domain/records';
 import { getWaitAlertId } from 'domain/reminders/waitAlerts';
 import { formatAmount } from 'domain/units';
@@ -51,16 +50,15 @@ function createVoiceDose({ id, medicationId, amount, unit, takenAt, utcOffsetMin
   return { id, medicationId, amount, unit, takenAt, utcOffsetMinutes };
 }
 
-/** Its doses are those from startTime on or, if there are none, the last one. */
-function createVoiceMedication(data, medication, startTime) {
-  const recentDoses = listEventsWhere(data.doseEvents, 'medicationId', medication.id, { startTime });
-  const doses =
-    recentDoses.length > 0 ? recentDoses : listLatestEvents(data.doseEvents, 'medicationId', medication.id, 1);
-  return { ...pick(medication, MEDICATION_FIELDS), doses: doses.map(createVoiceDose) };
+/** Its doses are those since lookbackMs before now or, if there are none, the last one. */
+function createVoiceMedication(data, { id, lookbackMs }, now) {
+  const recentDoses = listEventsWhere(data.doseEvents, 'medicationId', id, { startTime: now - lookbackMs });
+  const doses = recentDoses.length > 0 ? recentDoses : listLatestEvents(data.doseEvents, 'medicationId', id, 1);
+  return { ...pick(findMedication(data, id), MEDICATION_FIELDS), lookbackMs, doses: doses.map(createVoiceDose) };
 }
 
 function createWatchMedication(data, medication, now) {
-  const { lastDose } = getMedicationStatus(data, medication, now);
+  const lastDose = findLastDose(data, medication);
   return {
     id: medication.id,
     name: getDisplayName(medication),
@@ -85,28 +83,35 @@ function groupWaitAlertIds(data) {
   return alertIds;
 }
 
-/** Returns the watch and voice medications of previous.snapshot that are still valid for data, by id. */
-function getReusableItems(previous, data) {
-  if (!previous || !hasSameDefinitions(previous.data, data)) {
-    return { watch: {}, voice: {} };
-  }
+function createMedications(data, now) {
+  const activeMedications = data.medications.filter(({ archived }) => !archived);
+  const lookbacks = [...getLookbacksById(data, activeMedications)];
+  return {
+    watchMedications: activeMedications.map((medication) => createWatchMedication(data, medication, now)),
+    voiceMedications: lookbacks.map(([id, lookbackMs]) => createVoiceMedication(data, { id, lookbackMs }, now)),
+  };
+}
+
+/** Returns the medications of previous.snapshot, with those that a changed dose affects computed again. */
+function updateMedications(previous, data, now) {
   const changedIds = new Set(listChangedDoses(previous.data, data).map((dose) => dose.medicationId));
-  const isUnchanged = (id) => !changedIds.has(id);
-  const watchItems = previous.snapshot.watchMedications.filter(({ affectedByIds }) => affectedByIds.every(isUnchanged));
-  const voiceItems = previous.snapshot.voice.medications.filter(({ id }) => isUnchanged(id));
-  return { watch: keyBy(watchItems, 'id'), voice: keyBy(voiceItems, 'id') };
+  const isChanged = (id) => changedIds.has(id);
+  return {
+    watchMedications: previous.snapshot.watchMedications.map((item) =>
+      item.affectedByIds.some(isChanged) ? createWatchMedication(data, findMedication(data, item.id), now) : item,
+    ),
+    voiceMedications: previous.snapshot.voice.medications.map((item) =>
+      isChanged(item.id) ? createVoiceMedication(data, item, now) : item,
+    ),
+  };
 }
 
 /** previous is an earlier { data, snapshot }. It makes the snapshot after a dose cheaper, and changes no answer. */
 export function createSnapshot(data, { now, locale, processedIds, previous = null }) {
-  const reusable = getReusableItems(previous, data);
-  const activeMedications = data.medications.filter(({ archived }) => !archived);
-  const watchMedications = activeMedications.map(
-    (medication) => reusable.watch[medication.id] ?? createWatchMedication(data, medication, now),
-  );
-  const voiceMedications = [...getLookbacksById(data, activeMedications)].map(
-    ([id, lookbackMs]) => reusable.voice[id] ?? createVoiceMedication(data, findMedication(data, id), now - lookbackMs),
-  );
+  const canReuse = previous !== null && hasSameDefinitions(previous.data, data);
+  const { watchMedications, voiceMedications } = canReuse
+    ? updateMedications(previous, data, now)
+    : createMedications(data, now);
 
   return {
     version: SNAPSHOT_VERSION,

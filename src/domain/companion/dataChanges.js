@@ -1,16 +1,11 @@
 // Data is immutable, so these compare references first and read only what a commit replaced.
 
-import difference from 'lodash/difference';
-import isEqual from 'lodash/isEqual';
-import omit from 'lodash/omit';
-
 /** The fields of a medication that a dose can change. No limit reads them. */
 const DOSE_DEPENDENT_FIELDS = ['stock', 'refillAlertSent', 'waitAlertEnabled'];
 
 function hasSameFields(previous, medication) {
-  return (
-    previous === medication || isEqual(omit(previous, DOSE_DEPENDENT_FIELDS), omit(medication, DOSE_DEPENDENT_FIELDS))
-  );
+  const isSameField = (field) => previous[field] === medication[field] || DOSE_DEPENDENT_FIELDS.includes(field);
+  return previous === medication || Object.keys(medication).every(isSameField);
 }
 
 /** Returns true if no medication or shared limit was added, edited or deleted between previousData and data. */
@@ -22,13 +17,19 @@ export function hasSameDefinitions(previousData, data) {
   );
 }
 
+// lodash's difference takes quadratic time below 200 items, and ten years are 120 partitions.
+function subtractItems(items, otherItems) {
+  const otherSet = new Set(otherItems);
+  return items.filter((item) => !otherSet.has(item));
+}
+
 function listUnsharedDoses(data, otherData) {
-  return difference(data.doseEvents.partitions, otherData.doseEvents.partitions).flatMap(({ events }) => events);
+  return subtractItems(data.doseEvents.partitions, otherData.doseEvents.partitions).flatMap(({ events }) => events);
 }
 
 /** Returns the doses that were added or deleted between previousData and data, and both versions of an edited one. */
 export function listChangedDoses(previousData, data) {
-  const previousDoses = new Set(listUnsharedDoses(previousData, data));
-  const doses = new Set(listUnsharedDoses(data, previousData));
-  return [...previousDoses, ...doses].filter((dose) => previousDoses.has(dose) !== doses.has(dose));
+  const previousDoses = listUnsharedDoses(previousData, data);
+  const doses = listUnsharedDoses(data, previousData);
+  return [...subtractItems(previousDoses, doses), ...subtractItems(doses, previousDoses)];
 }
