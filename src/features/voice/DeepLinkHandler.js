@@ -16,7 +16,14 @@ export function DeepLinkHandler() {
   const locale = useLocale();
   const hasOpenModal = useOpenModalCount() > 0;
   const logSheet = useModal();
-  const runner = useCommandRunner((dose) => logSheet.open({ ...dose, source: 'voice' }));
+  const runner = useCommandRunner((dose, commandSheet) => {
+    const openLogSheet = () => logSheet.open({ ...dose, source: 'voice' });
+    if (commandSheet.phase === 'closed') {
+      openLogSheet();
+    } else {
+      commandSheet.closeThen(openLogSheet);
+    }
+  });
   const pendingCommandRef = useRef(null);
 
   // Two modals cannot show at once, and the open one may hold input, so the command waits for it.

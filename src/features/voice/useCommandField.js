@@ -22,7 +22,10 @@ export function useCommandField() {
   const { submit: saveDose } = useSubmit((dose) =>
     runAction(async () => showLoggedToast(await logDose({ ...dose, source: 'voice' }))),
   );
-  const runner = useCommandRunner(saveDose);
+  const runner = useCommandRunner((dose, commandSheet) => {
+    commandSheet.close();
+    saveDose(dose);
+  });
 
   function changeText(nextText) {
     setText(nextText);

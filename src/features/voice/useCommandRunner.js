@@ -6,7 +6,7 @@ import { useModal } from 'hooks/useModal';
 
 /**
  * Runs commands inside the app. Pass the result to CommandSheet, which shows each answer and question.
- * onLog(dose) is called when a log command needs no more input and that sheet has closed.
+ * onLog(dose, modal) is called when a log command needs no more input. It must close modal, which is that sheet's.
  */
 export function useCommandRunner(onLog) {
   const { store } = useContext(AppContext);
@@ -20,12 +20,10 @@ export function useCommandRunner(onLog) {
 
   function runCommand(command) {
     const response = getResponse(command);
-    if (response.type !== 'log') {
-      modal.open(command);
-    } else if (modal.phase === 'closed') {
-      onLog(response.dose);
+    if (response.type === 'log') {
+      onLog(response.dose, modal);
     } else {
-      modal.closeThen(() => onLog(response.dose));
+      modal.open(command);
     }
   }
 

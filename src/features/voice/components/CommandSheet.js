@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MedicationChoices } from 'components/MedicationChoices';
 import { Button, Divider, EmptyState, Sheet, SheetContent, Text } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
 import { useMedicationColor, useStyles } from 'contexts/ThemeContext';
 import { formatAmount, toSpokenText } from 'domain/units';
 import { resolveCommand } from 'domain/voice/resolveCommand';
 import { StatusHeader } from 'features/doses/components/SheetHeader';
-import { MedicationChoices } from 'features/voice/components/MedicationChoices';
 import { selectData, selectNow } from 'store/selectors';
 import { RADII, SPACING } from 'styles/theme';
 
