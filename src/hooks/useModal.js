@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 /** iOS is still dismissing a modal just after it unmounts, and drops anything that is presented meanwhile. */
-const NATIVE_DISMISSAL_MS = 100;
+export const NATIVE_DISMISSAL_MS = 100;
 const CLOSED_STATE = { phase: 'closed', value: null, onClosed: null };
 
 /** Holds the state of one Sheet or ConfirmDialog. value is the argument of open, kept until the modal has closed. */
