@@ -41,7 +41,7 @@ describe('History opened from a day of the heatmap', () => {
     await renderApp({ medications: [medication], doseEvents });
     await openTab('Insights');
     selectYesterdayInHeatmap();
-    await pressButton(/History/);
+    await pressButton('Yesterday, 1 dose, History');
   });
 
   it('starts at that day', () => {

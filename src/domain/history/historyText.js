@@ -56,8 +56,9 @@ export function describeDoseDetails({ amount, unit, indication, reliefRating, so
 }
 
 /** Returns one line for each current limit that dose crosses, or an empty string. */
-export function describeCrossedLimits(data, dose, now) {
-  return findCrossedLimits(data, dose, now)
+export function describeCrossedLimits(data, dose, today) {
+  // Only earlier doses count, so the result is the same at any time of today.
+  return findCrossedLimits(data, dose, getDayStartTime(today))
     .map((violation) => getViolationTitle(violation))
     .join('\n');
 }

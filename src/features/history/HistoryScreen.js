@@ -14,8 +14,6 @@ import { StockRow } from 'features/history/components/StockRow';
 import { styles } from 'features/history/HistoryScreen.style';
 import { useHistory } from 'features/history/useHistory';
 import { useModal } from 'hooks/useModal';
-import { useStoreWhileFocused } from 'hooks/useStoreWhileFocused';
-import { selectNow } from 'store/selectors';
 
 /** How far beyond the screen the list draws rows, in points. */
 const DRAW_DISTANCE = 250;
@@ -40,8 +38,7 @@ export function HistoryScreen({ route }) {
 }
 
 function HistoryList({ history, params, onEditDose }) {
-  const { data, filter, appliedFilter, rows, hasMoreRows, updateFilter, loadMoreRows } = history;
-  const now = useStoreWhileFocused(selectNow);
+  const { data, today, filter, appliedFilter, rows, hasMoreRows, updateFilter, loadMoreRows } = history;
   const bottomPadding = useTabBottomPadding();
   const listRef = useRef(null);
   // The first frame draws only the visible rows.
@@ -55,9 +52,9 @@ function HistoryList({ history, params, onEditDose }) {
   function renderRow({ item: { type, day, entries, event, isFirst, isLast } }) {
     switch (type) {
       case 'day':
-        return <DayHeader day={day} entries={entries} filter={appliedFilter} />;
+        return <DayHeader day={day} today={today} entries={entries} filter={appliedFilter} />;
       case 'dose':
-        return <DoseRow dose={event} data={data} now={now} isFirst={isFirst} isLast={isLast} onEdit={onEditDose} />;
+        return <DoseRow dose={event} data={data} today={today} isFirst={isFirst} isLast={isLast} onEdit={onEditDose} />;
       default:
         return <StockRow stockEvent={event} data={data} isFirst={isFirst} isLast={isLast} />;
     }

@@ -49,6 +49,7 @@ export function useHistory(params) {
 
   return {
     data,
+    today,
     filter: omitMissingMedication(state.filter, data),
     /** The filter that produced rows. */
     appliedFilter,

@@ -9,8 +9,9 @@ import {
   summarizeDayEntries,
 } from 'domain/history/historyText';
 import { buildDose, buildMedication, buildStockEvent, NOW, US_LOCALE } from 'test/builders';
-import { parseIsoDate } from 'utils/time';
+import { getLocalDay, parseIsoDate } from 'utils/time';
 
+const TODAY = getLocalDay(NOW);
 const medication = buildMedication({ minIntervalHours: 6, dailyMax: 3 });
 
 describe('formatHistoryDay', () => {
@@ -20,7 +21,7 @@ describe('formatHistoryDay', () => {
     ['2027-01-07', 'Thu, Jan 7'],
     ['2025-12-28', 'Sun, Dec 28, 2025'],
   ])('formats %s as "%s"', (isoDate, expected) => {
-    expect(formatHistoryDay(parseIsoDate(isoDate), parseIsoDate('2027-01-09'))).toBe(expected);
+    expect(formatHistoryDay(parseIsoDate(isoDate), TODAY)).toBe(expected);
   });
 });
 
@@ -84,11 +85,11 @@ describe('describeCrossedLimits', () => {
   const data = createAppData({ medications: [medication], doseEvents });
 
   it('names each limit that the later dose crosses', () => {
-    expect(describeCrossedLimits(data, doseEvents[1], NOW)).toBe('Sooner than your spacing\nOver your daily maximum');
+    expect(describeCrossedLimits(data, doseEvents[1], TODAY)).toBe('Sooner than your spacing\nOver your daily maximum');
   });
 
   it('is empty for the earlier dose', () => {
-    expect(describeCrossedLimits(data, doseEvents[0], NOW)).toBe('');
+    expect(describeCrossedLimits(data, doseEvents[0], TODAY)).toBe('');
   });
 });
 

@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { Caption, Row, Text } from 'components/ui';
-import { useAppStore } from 'contexts/AppContext';
 import { formatHistoryDay, summarizeDayEntries } from 'domain/history/historyText';
 import { toSpokenText } from 'domain/units';
-import { selectToday } from 'store/selectors';
 import { SPACING } from 'styles/theme';
 
-export function DayHeader({ day, entries, filter }) {
-  const title = formatHistoryDay(day, useAppStore(selectToday));
+export function DayHeader({ day, today, entries, filter }) {
+  const title = formatHistoryDay(day, today);
   const summary = summarizeDayEntries(entries, filter);
 
   return (

@@ -13,7 +13,7 @@ import { CardSegment, EventSummary } from 'features/history/components/EventRow'
 import { useRunAction } from 'hooks/useRunAction';
 import { RADII, SPACING } from 'styles/theme';
 
-export function DoseRow({ dose, data, now, isFirst, isLast, onEdit }) {
+export function DoseRow({ dose, data, today, isFirst, isLast, onEdit }) {
   const styles = useStyles(createStyles);
   const locale = useLocale();
   const { deleteDoseWithUndo } = useDoseActions();
@@ -23,7 +23,7 @@ export function DoseRow({ dose, data, now, isFirst, isLast, onEdit }) {
   const name = getDisplayName(medication);
   const timeText = formatDoseTimeWithZone(dose, locale);
   const details = describeDoseDetails(dose);
-  const crossedLimits = describeCrossedLimits(data, dose, now);
+  const crossedLimits = describeCrossedLimits(data, dose, today);
   const spokenParts = [name, timeText, toSpokenText(details), toSpokenText(crossedLimits), dose.note];
   const avatar = <MedicationAvatar medication={medication} size={40} />;
 
