@@ -6,7 +6,7 @@ import { parseDeepLink } from 'domain/voice/parseDeepLink';
 import { LogSheet } from 'features/doses/LogSheet';
 import { CommandSheet } from 'features/voice/components/CommandSheet';
 import { useCommandRunner } from 'features/voice/useCommandRunner';
-import { useModal } from 'hooks/useModal';
+import { NATIVE_DISMISSAL_MS, useModal } from 'hooks/useModal';
 import { selectActiveMedications } from 'store/selectors';
 
 /** Shows the answer to a deep link over the current screen. Any app can send a link, so a link never saves a dose. */
@@ -47,7 +47,8 @@ export function DeepLinkHandler() {
 
   useEffect(() => deepLinks.subscribe((url) => handleUrl(url)), [deepLinks]);
   useEffect(() => {
-    runPendingCommand();
+    const timer = setTimeout(() => runPendingCommand(), NATIVE_DISMISSAL_MS);
+    return () => clearTimeout(timer);
   }, [hasOpenModal]);
 
   return (

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { NATIVE_DISMISSAL_MS } from 'hooks/useModal';
 import { buildDose, buildMedication } from 'test/builders';
 import { buildInboxEntry } from 'test/companionFixtures';
 import { listDoses } from 'test/createTestStore';
 import { createFakeServices } from 'test/fakes/createFakeServices';
-import { enterText, openTab, pressButton, renderApp, settleApp } from 'test/renderApp';
+import { advanceTime, enterText, openTab, pressButton, renderApp, settleApp } from 'test/renderApp';
 
 const ibuprofen = buildMedication({ minIntervalHours: 6 });
 const syrups = ['Day syrup', 'Night syrup'].map((clinicalName) =>
@@ -90,6 +91,7 @@ describe('a deep link', () => {
     await openUrl(services, 'sincedose://last?medication=%E0%A4%A');
     expect(screen.getByText(/^No medication named/)).toBeOnTheScreen();
     await openUrl(services, 'sincedose://total?medication=day+syrup');
+    await advanceTime(NATIVE_DISMISSAL_MS);
 
     expect(screen.getByText('You haven’t logged Day syrup today.')).toBeOnTheScreen();
   });
@@ -101,6 +103,7 @@ describe('a deep link', () => {
     await openUrl(services, 'sincedose://list');
     expect(screen.queryByText('Your medications')).toBeNull();
     await pressButton('Save 2 tablets');
+    await advanceTime(NATIVE_DISMISSAL_MS);
 
     expect(screen.getByText('Your medications')).toBeOnTheScreen();
   });
