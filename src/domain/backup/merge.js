@@ -1,9 +1,8 @@
 // Merges two sets of collections: "local" is this phone's, and "imported" is a file's.
 
-import unionBy from 'lodash/unionBy';
-
 import { indexById, LIVE_COLLECTION_NAMES, mapCollections, removeObsoleteTombstones } from 'domain/backup/collections';
 import { diffRecords } from 'domain/backup/diff';
+import { mergeLimitGroups } from 'domain/backup/mergeLimitGroups';
 import { isPlaceholder } from 'domain/backup/placeholders';
 import { replayStocks } from 'domain/backup/stockReplay';
 
@@ -60,16 +59,6 @@ function removeDeletedRecords(collections, isDeleted, medicationIds) {
   return { ...records, limitGroups };
 }
 
-/** Returns the newer group. Deleting a medication removed it from that copy's group, so one that returns rejoins. */
-function resolveLimitGroup(local, imported, tombstonesById) {
-  const newer = pickNewer(local, imported);
-  const older = newer === local ? imported : local;
-  const returningMembers = older.members.filter(
-    ({ medicationId }) => tombstonesById.has(medicationId) && older.unit === newer.unit,
-  );
-  return { ...newer, members: unionBy(newer.members, returningMembers, 'medicationId') };
-}
-
 /** Returns the ids of the medications whose record, doses or stock events differ between local and merged. */
 function listChangedMedicationIds(local, merged) {
   const listChanges = (name) => Object.values(diffRecords(local[name], merged[name])).flat();
@@ -81,7 +70,6 @@ function listChangedMedicationIds(local, merged) {
 export function mergeCollections(local, imported) {
   const isDeleted = createDeletionCheck(local, imported);
   const tombstones = mergeById(local.tombstones, imported.tombstones, pickLaterTombstone);
-  const tombstonesById = indexById(tombstones);
   const medications = mergeMedications(local, imported, isDeleted);
   const medicationIds = new Set(medications.map(({ id }) => id));
   const localRecords = removeDeletedRecords(local, isDeleted, medicationIds);
@@ -93,8 +81,10 @@ export function mergeCollections(local, imported) {
     doseEvents: mergeRecords('doseEvents', pickNewer),
     stockEvents: mergeRecords('stockEvents', pickLocal),
     reminders: mergeRecords('reminders', pickNewer),
-    limitGroups: mergeRecords('limitGroups', (localGroup, importedGroup) =>
-      resolveLimitGroup(localGroup, importedGroup, tombstonesById),
+    limitGroups: mergeLimitGroups(
+      { limitGroups: localRecords.limitGroups, medications: local.medications },
+      { limitGroups: importedRecords.limitGroups, medications: imported.medications },
+      { medications, tombstones },
     ),
     tombstones,
     preferences: local.preferences,

@@ -7,7 +7,9 @@ import { addPlaceholderMedications } from 'domain/backup/placeholders';
 import { assertIntegrity } from 'domain/backup/validation';
 import { deleteDose, logDose, restoreDose, updateDose } from 'domain/doses';
 import { findLatestEvent } from 'domain/eventSeries';
+import { updateLimitGroup } from 'domain/limitGroups/transitions';
 import { deleteMedication, updateMedication } from 'domain/medications';
+import { replaceProduct } from 'domain/productReplacement';
 import { findMedication } from 'domain/records';
 import { addRefill, setStockCount } from 'domain/stock';
 import {
@@ -29,7 +31,9 @@ const baseData = createAppData({
   doseEvents: [dose],
   stockEvents: [buildStockEvent(medication, { hoursAgo: 24, reason: 'adjust', countedStock: 20 })],
   reminders: [buildReminder(medication)],
-  limitGroups: [buildLimitGroup([medication, otherMedication], { minIntervalHours: 3 })],
+  limitGroups: [
+    buildLimitGroup([medication, otherMedication], { unit: 'mg', dailyMax: 3000, amountsPerUnit: [500, 325] }),
+  ],
 });
 
 // An edit is [minutes after NOW, transition, ...arguments].
@@ -37,6 +41,20 @@ const logAt = (minute, amount, unit) => [minute, logDose, { medicationId: medica
 const renameAt = (minute, nickname) => [minute, updateMedication, medication.id, { nickname }];
 const refillAt = (minute, amount) => [minute, addRefill, medication.id, amount];
 const countAt = (minute, stock) => [minute, setStockCount, medication.id, stock];
+const [group] = baseData.limitGroups;
+const renameGroupAt = (minute) => [minute, updateLimitGroup, group.id, { name: 'Renamed' }];
+const changeUnitAt = (minute) => [
+  minute,
+  updateMedication,
+  medication.id,
+  { unit: 'mL', amountsPerUnit: { [group.id]: 32 } },
+];
+const replaceProductAt = (minute) => [
+  minute,
+  replaceProduct,
+  medication.id,
+  { strength: '650 mg', amountsPerUnit: { [group.id]: 650 } },
+];
 const deleteMedicationAt = (minute) => [minute, deleteMedication, medication.id];
 
 function applyEdit(data, [minute, transition, ...transitionArguments]) {
@@ -131,6 +149,27 @@ describe('deletions', () => {
   });
 });
 
+describe('shared limits', () => {
+  const listAmountsPerUnit = ({ limitGroups }) => limitGroups[0].members.map(({ amountPerUnit }) => amountPerUnit);
+
+  it.each([
+    ['a new product', replaceProductAt(1), [500, 325, 650]],
+    ['a new unit', changeUnitAt(1), [32, 325]],
+  ])('keep the amount of %s when the other copy renamed the group later', (_, edit, expectedAmounts) => {
+    expect(listAmountsPerUnit(mergeCopies([edit], [renameGroupAt(2)]))).toEqual(expectedAmounts);
+    expect(listAmountsPerUnit(mergeCopies([renameGroupAt(2)], [edit]))).toEqual(expectedAmounts);
+  });
+
+  it.each([
+    ['a new product', replaceProductAt(1), [500, 325, null]],
+    ['a new unit', changeUnitAt(1), [null, 325]],
+  ])('leave the amount of %s unset when only the other copy has the group', (_, edit, expectedAmounts) => {
+    const local = { ...editCopy([edit]), limitGroups: [] };
+
+    expect(listAmountsPerUnit(mergeCollections(local, editCopy([])))).toEqual(expectedAmounts);
+  });
+});
+
 describe('stock', () => {
   it.each([
     ['deducts the doses of both copies', [logAt(1, 2)], [logAt(2, 4)], 14],
@@ -172,10 +211,16 @@ describe('properties', () => {
   const edit = fc
     .tuple(minute, fc.integer({ min: 1, max: 15 }))
     .chain(([at, amount]) =>
-      fc.constantFrom(logAt(at, amount), refillAt(at, amount), countAt(at, amount), renameAt(at, `Name ${amount}`), [
-        at,
-        deleteLatestDose,
-      ]),
+      fc.constantFrom(
+        logAt(at, amount),
+        refillAt(at, amount),
+        countAt(at, amount),
+        renameGroupAt(at),
+        changeUnitAt(at),
+        replaceProductAt(at),
+        renameAt(at, `Name ${amount}`),
+        [at, deleteLatestDose],
+      ),
     );
   const copy = fc
     .tuple(fc.array(edit), fc.array(minute.map(deleteMedicationAt), { maxLength: 1 }))
