@@ -2,6 +2,7 @@
 // A 'daily' backup is automatic, a 'safety' backup precedes an import, and a 'recovery' backup holds salvaged data.
 
 import orderBy from 'lodash/orderBy';
+import partition from 'lodash/partition';
 
 import { getLocalDay, toTimestamp } from 'utils/time';
 
@@ -23,6 +24,11 @@ function parseBackupFile({ fileName, sizeBytes }) {
 export function parseBackupFiles(files) {
   const backups = files.filter(({ fileName }) => FILE_NAME_PATTERN.test(fileName)).map(parseBackupFile);
   return orderBy(backups, ['createdAt', 'id'], ['desc', 'desc']);
+}
+
+/** A backup dated after now was made while the clock was wrong, so it must not count as the latest. */
+export function moveFutureBackupsLast(backups, now) {
+  return partition(backups, ({ createdAt }) => Date.parse(createdAt) <= now).flat();
 }
 
 export function listRotatingBackups(backups, kind) {

@@ -2,6 +2,7 @@ import {
   formatBackupFileName,
   listExpiredBackups,
   listRotatingBackups,
+  moveFutureBackupsLast,
   parseBackupFiles,
 } from 'domain/backup/backupFiles';
 import { hasRecords } from 'domain/backup/collections';
@@ -50,7 +51,7 @@ export function createBackupRepository({ services, log, setState }) {
       return;
     }
     const now = Date.now();
-    const earlierBackups = await refreshBackups();
+    const earlierBackups = moveFutureBackupsLast(await refreshBackups(), now);
     const text = await serializeExport(data, now, createTimeSlicer());
     if (await matchesLatestBackup(earlierBackups, kind, text)) {
       return;

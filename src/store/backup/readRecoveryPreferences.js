@@ -1,9 +1,9 @@
-import { parseBackupFiles } from 'domain/backup/backupFiles';
+import { moveFutureBackupsLast, parseBackupFiles } from 'domain/backup/backupFiles';
 import { preferencesSchema } from 'domain/schemas';
 import { salvagePreferences } from 'store/persistence/salvage';
 
 async function readLatestBackupPreferences(files) {
-  const [latestBackup] = parseBackupFiles(await files.listBackups());
+  const [latestBackup] = moveFutureBackupsLast(parseBackupFiles(await files.listBackups()), Date.now());
   return latestBackup
     ? preferencesSchema.parse(JSON.parse(await files.readBackup(latestBackup.fileName)).preferences)
     : null;

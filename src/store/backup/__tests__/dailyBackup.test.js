@@ -77,6 +77,32 @@ it('keeps a new backup after the clock was set back', async () => {
   expect(listBackups(store, 'daily').at(-1).createdAt).toBe(toTimestamp(NOW));
 });
 
+describe('beside a backup that is dated in the future', () => {
+  async function createContextWithFutureBackup() {
+    const context = await createStoreWithMedication();
+    jest.setSystemTime(NOW + 365 * DAY_MS);
+    await context.store.getState().saveDailyBackup();
+    jest.setSystemTime(NOW);
+    return context;
+  }
+
+  it('still skips unchanged data', async () => {
+    const { services } = await launchDaily(await createContextWithFutureBackup(), 1);
+    jest.setSystemTime(NOW + 2 * DAY_MS);
+    const { store } = await restartStore(services);
+
+    await store.getState().saveDailyBackup();
+
+    expect(listBackups(store, 'daily')).toHaveLength(2);
+  });
+
+  it('removes that backup first', async () => {
+    const { store } = await launchDaily(await createContextWithFutureBackup(), 7);
+
+    expect(listBackups(store, 'daily')[0].createdAt).toBe(toTimestamp(NOW + 7 * DAY_MS));
+  });
+});
+
 it('does not delay a dose', async () => {
   const { services, store, medicationId } = await createStoreWithMedication();
   const writeBackup = jest.spyOn(services.files, 'writeBackup').mockReturnValue(new Promise(() => {}));
