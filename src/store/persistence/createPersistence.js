@@ -62,6 +62,13 @@ export function createPersistence({ storage, createId }) {
     await commitChanges({ ...EMPTY_MANIFEST, retainedKeys }, EMPTY_APP_DATA, data);
   }
 
+  /** Removes the shards that an erase left behind because it failed, or the process ended, after the empty manifest. */
+  async function finishErase() {
+    if (mayHaveOrphanKeys && manifest !== null && listSegmentKeys(manifest).length === 0) {
+      await removeUnusedKeys(true, []);
+    }
+  }
+
   /** Writes the segments in which data differs from baseData, which baseManifest describes. */
   async function commitChanges(baseManifest, baseData, data) {
     const changedSegments = listChangedSegments(baseData, data);
@@ -122,5 +129,5 @@ export function createPersistence({ storage, createId }) {
     mayHaveOrphanKeys = false;
   }
 
-  return { loadData, commitData, overwriteData };
+  return { loadData, commitData, overwriteData, finishErase };
 }

@@ -6,7 +6,7 @@ import { createFailureHandler } from 'store/backup/createFailureHandler';
 import { createRecovery } from 'store/backup/createRecovery';
 import { createExportActions } from 'store/backup/exportActions';
 import { createImportActions } from 'store/backup/importActions';
-import { createFileCleanupEffect } from 'store/effects/createFileCleanupEffect';
+import { createCleanupEffect } from 'store/effects/createCleanupEffect';
 import { EMPTY_APP_DATA } from 'store/persistence/createPersistence';
 import { getLocalDay } from 'utils/time';
 
@@ -29,7 +29,7 @@ export function createBackupSlice(context) {
   /** The data that the latest daily backup is known to hold, so that it is not serialised again on each foreground. */
   let backedUpData = null;
 
-  addEffect(createFileCleanupEffect(services, repository));
+  addEffect(createCleanupEffect(context, repository));
 
   async function saveDailyBackup() {
     const { data, loadStatus } = getState();

@@ -33,6 +33,16 @@ describe('eraseAllData', () => {
     expect(await listStoredShardKeys(context.services.storage)).toEqual([]);
   });
 
+  it('is finished by the next launch if shards could not be removed', async () => {
+    const context = await createStoreWithMedication();
+    context.services.storage.failWhen(({ type }) => type === 'remove');
+    await eraseAllData(context);
+
+    const { services } = await restartStore(context.services);
+
+    expect(await listStoredShardKeys(services.storage)).toEqual([]);
+  });
+
   it('removes the backups, including one that is being written', async () => {
     const context = await createStoreWithMedication();
 
