@@ -1,4 +1,5 @@
 import { selectMedication } from 'store/selectors';
+import { buildExportText, importText } from 'test/backupHelpers';
 import { buildMedication, getTimestampHoursAgo, NOW } from 'test/builders';
 import { buildInboxEntry } from 'test/companionFixtures';
 import { createTestStore, launchStore, listDoses } from 'test/createTestStore';
@@ -255,6 +256,25 @@ describe('notices', () => {
     await restartStore();
 
     expect(listNoticeTypes().sort()).toEqual(['limitCrossed', 'malformed', 'medicationDeleted']);
+  });
+
+  it('does not bring back a dose with an undismissed warning after Replace', async () => {
+    await sendEntries(buildInboxEntry(medication, { hoursAgo: 1 }), buildInboxEntry(medication));
+
+    await importText({ services, store }, buildExportText({ medications: [medication] }));
+    await waitUntilIdle();
+
+    expect(listDoses(store)).toEqual([]);
+  });
+
+  it('does not report a saved dose as not logged after its medication is deleted', async () => {
+    await sendEntries(buildInboxEntry(medication, { hoursAgo: 1 }), buildInboxEntry(medication));
+    await store.getState().deleteMedication(medication.id);
+    await waitUntilIdle();
+
+    await restartStore();
+
+    expect(listNoticeTypes()).toEqual([]);
   });
 
   it('removes the file of a dismissed notice', async () => {

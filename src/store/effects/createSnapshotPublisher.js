@@ -1,3 +1,5 @@
+import once from 'lodash/once';
+
 import { createSnapshot } from 'domain/companion/createSnapshot';
 import { parseSnapshot } from 'domain/companion/readSnapshot';
 
@@ -16,18 +18,28 @@ export function createSnapshotPublisher({ services, getState }) {
   /** The { data, snapshot } of the last successful write. */
   let published = null;
 
+  async function readLastSnapshot() {
+    return published?.snapshot ?? parseSnapshot(await services.companion.readSnapshot().catch(() => null));
+  }
+
+  /** Resolves with the Set of the ids of committed inbox entries. The snapshot keeps it across a restart. */
+  const loadSavedIds = once(async () => new Set((await readLastSnapshot())?.savedIds));
+
   async function writeSnapshot(options) {
+    const savedIds = await loadSavedIds();
     const { data } = getState();
     const { locale } = services.device.settingsStore.getState();
-    const snapshot = createSnapshot(data, { now: Date.now(), locale, ...options });
+    const snapshot = {
+      ...createSnapshot(data, { now: Date.now(), locale, ...options }),
+      savedIds: options.processedIds.filter((id) => savedIds.has(id)),
+    };
     await services.companion.writeSnapshot(JSON.stringify(snapshot));
     published = { data, snapshot };
   }
 
   /** Builds the whole snapshot, and acknowledges the inbox entries with newIds. */
   async function publishSnapshot(newIds = []) {
-    const lastSnapshot =
-      published?.snapshot ?? parseSnapshot(await services.companion.readSnapshot().catch(() => null));
+    const lastSnapshot = await readLastSnapshot();
     const earlierIds = (lastSnapshot?.processedIds ?? []).filter((id) => !newIds.includes(id));
     await writeSnapshot({ processedIds: [...earlierIds.slice(-MAX_EARLIER_ID_COUNT), ...newIds] });
   }
@@ -41,5 +53,5 @@ export function createSnapshotPublisher({ services, getState }) {
     }
   }
 
-  return { publishSnapshot, publishChanges };
+  return { loadSavedIds, publishSnapshot, publishChanges };
 }

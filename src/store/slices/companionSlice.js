@@ -1,12 +1,15 @@
 import { parseInboxFile } from 'domain/companion/inboxEntries';
 import { applyInboxFiles } from 'store/effects/applyInboxFiles';
 import { createSnapshotPublisher } from 'store/effects/createSnapshotPublisher';
+import { createTaskQueue } from 'utils/taskQueue';
 
 /** The app's side of the snapshot and inbox protocol in docs/voice-and-watch.md. */
 export function createCompanionSlice(context) {
-  const { services, log, getState, setState, addEffect } = context;
-  const { publishSnapshot, publishChanges } = createSnapshotPublisher(context);
+  const { services, log, getState, setState, addEffect, loadData } = context;
+  const { loadSavedIds, publishSnapshot, publishChanges } = createSnapshotPublisher(context);
   const dismissedFileNames = new Set();
+  /** Shared by the effect and drainInbox, so that their snapshot writes do not overlap. */
+  const { enqueueTask } = createTaskQueue();
 
   async function listInboxFiles() {
     try {
@@ -22,9 +25,9 @@ export function createCompanionSlice(context) {
   }
 
   /** Commits, publishes, and only then removes files, so that a failure at any step loses no dose. */
-  async function drainInbox({ discardsEntries }) {
+  async function processInbox({ discardsEntries }) {
     const files = await listInboxFiles();
-    showNotices(discardsEntries ? [] : await applyInboxFiles(files, getState));
+    showNotices(discardsEntries ? [] : await applyInboxFiles(files, await loadSavedIds(), getState));
     const findNotice = (file) => getState().inboxNotices.find(({ fileName }) => fileName === file.fileName);
 
     const processedFiles = files.filter((file) => file.id && findNotice(file)?.type !== 'saveFailed');
@@ -36,8 +39,18 @@ export function createCompanionSlice(context) {
     }
   }
 
+  /** Resolves after loading and one drain, which is skipped during recovery. It never rejects. */
+  async function drainInbox() {
+    await loadData();
+    if (getState().loadStatus === 'ready') {
+      await enqueueTask(() => processInbox({ discardsEntries: false })).catch(() => log.warn('Inbox drain failed'));
+    }
+  }
+
   const runEffect = addEffect(({ trigger }) =>
-    trigger === 'commit' ? publishChanges() : drainInbox({ discardsEntries: trigger === 'erase' }),
+    enqueueTask(() =>
+      trigger === 'commit' ? publishChanges() : processInbox({ discardsEntries: trigger === 'erase' }),
+    ),
   );
   const requestInboxDrain = () => runEffect('inbox');
   services.companion.onInboxChange(requestInboxDrain);
@@ -45,6 +58,7 @@ export function createCompanionSlice(context) {
   return {
     /** The inbox entries that the user has yet to see, as defined in domain/companion/inboxNotices. */
     inboxNotices: [],
+    drainInbox,
     requestInboxDrain,
     dismissInboxNotice(fileName) {
       dismissedFileNames.add(fileName);
