@@ -1,9 +1,10 @@
 import { createAppStore } from 'store/createAppStore';
 import { selectMedication } from 'store/selectors';
 import { buildDose, buildMedication, buildReminder, NOW } from 'test/builders';
+import { buildInboxEntry } from 'test/companionFixtures';
 import { launchStore, listDoses } from 'test/createTestStore';
 import { createStoreWithScheduler, deliverNextNotification, runAction } from 'test/notificationHelpers';
-import { HOUR_MS } from 'utils/time';
+import { HOUR_MS, MINUTE_MS } from 'utils/time';
 
 const medication = buildMedication({ defaultAmount: 2, stock: 20, minIntervalHours: 12 });
 const reminder = buildReminder(medication, { time: '23:00', hideName: false });
@@ -89,6 +90,44 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(getStock(store)).toBe(18);
   });
 
+  it('names a limit that is crossed because of a dose still in the inbox', async () => {
+    const { services, scheduler, notification } = await launchAndDeliver();
+    services.companion.addInboxEntry(buildInboxEntry(medication), { sendsEvent: false });
+    createAppStore(services);
+
+    await scheduler.pressAction(notification);
+
+    expect(scheduler.listDisplayed()).toMatchObject([{ body: expect.stringContaining('Sooner than your spacing') }]);
+  });
+
+  it.each(['listInboxEntries', 'writeSnapshot'])('logs the dose although %s fails', async (methodName) => {
+    const { services, store, scheduler, notification } = await launchAndDeliver();
+    services.companion.setFailingMethod(methodName);
+
+    await scheduler.pressAction(notification);
+
+    expect(listDoses(store)).toHaveLength(1);
+  });
+
+  it('logs the latest product when the medication was replaced after the delivery', async () => {
+    const { store, scheduler, notification } = await launchAndDeliver();
+    const { medication: second } = await runAction(store, 'replaceProduct', medication.id, { strength: '400 mg' });
+    const { medication: third } = await runAction(store, 'replaceProduct', second.id, { strength: '600 mg' });
+
+    await scheduler.pressAction(notification);
+
+    expect(listDoses(store)).toMatchObject([{ medicationId: third.id, strength: '600 mg' }]);
+  });
+
+  it('logs a replaced product that the user has restored', async () => {
+    const medications = [medication, buildMedication({ replacedMedicationIds: [medication.id] })];
+    const { store, scheduler, notification } = await launchAndDeliver({ medications });
+
+    await scheduler.pressAction(notification);
+
+    expect(listDoses(store)).toMatchObject([{ medicationId: medication.id }]);
+  });
+
   it('logs and confirms once when one press arrives twice', async () => {
     const { store, scheduler, notification } = await launchAndDeliver();
 
@@ -124,6 +163,17 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await scheduler.pressAction(notification);
 
     expect(listDoses(store)).toHaveLength(1);
+    expect(scheduler.listDisplayed()).toMatchObject([{ title: 'No new dose logged' }]);
+  });
+
+  it('says that nothing was logged when an occurrence is pressed again after the clock was set back', async () => {
+    const { scheduler, notification } = await launchAndDeliver();
+    jest.setSystemTime(notification.deliveryTime + 20 * MINUTE_MS);
+    await scheduler.pressAction(notification);
+    jest.setSystemTime(notification.deliveryTime + MINUTE_MS);
+
+    await scheduler.pressAction(notification);
+
     expect(scheduler.listDisplayed()).toMatchObject([{ title: 'No new dose logged' }]);
   });
 
@@ -174,5 +224,46 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(scheduler.listDisplayed()).toMatchObject([
       { title: 'Your 11:00 PM dose was not logged', body: expect.stringContaining(expectedText) },
     ]);
+  });
+});
+
+describe('a repeating reminder after travel, while Date still has the old zone', () => {
+  /** Presses the reminder at 23:00 in New York, and again at timestamp in timeZone. */
+  async function pressBeforeAndAfterTravel(timeZone, timestamp) {
+    const app = await createStoreWithScheduler({ medications: [medication], reminders: [reminder] });
+    const notification = await deliverNextNotification(app.scheduler);
+    await app.scheduler.pressAction(notification);
+    jest.setSystemTime(Date.parse(timestamp));
+    app.services.device.settingsStore.setState({ timeZone });
+    await app.scheduler.pressAction(notification);
+    return { ...app, notification };
+  }
+
+  describe.each([
+    ['Europe/Berlin', '2027-01-10T23:01:30+01:00', 60],
+    ['Asia/Kolkata', '2027-01-11T00:10:00+05:30', 330],
+    ['America/Los_Angeles', '2027-01-09T23:01:00-08:00', -480],
+  ])('to %s', (timeZone, timestamp, expectedOffsetMinutes) => {
+    it('logs the next occurrence at the new offset', async () => {
+      const { store } = await pressBeforeAndAfterTravel(timeZone, timestamp);
+
+      expect(listDoses(store).map((dose) => dose.utcOffsetMinutes)).toEqual([-300, expectedOffsetMinutes]);
+    });
+
+    it('adds no dose when the press arrives again after the reload', async () => {
+      const { services, store, scheduler, notification } = await pressBeforeAndAfterTravel(timeZone, timestamp);
+      setTimeZone(timeZone);
+      const reloadedStore = await launchStore(services);
+
+      await scheduler.pressAction(notification);
+
+      expect(listDoses(reloadedStore)).toEqual(listDoses(store));
+    });
+  });
+
+  it('logs at the old offset if Intl does not know the new zone', async () => {
+    const { store } = await pressBeforeAndAfterTravel('Unknown/Zone', '2027-01-10T23:01:00-05:00');
+
+    expect(listDoses(store).map((dose) => dose.utcOffsetMinutes)).toEqual([-300, -300]);
   });
 });

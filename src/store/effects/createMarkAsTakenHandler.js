@@ -1,6 +1,7 @@
 import { createDoseRequest } from 'domain/reminders/doseRequest';
 import { getAlreadyLoggedText, getDoseLoggedText, getDoseNotLoggedText } from 'domain/reminders/notificationText';
-import { MINUTE_MS } from 'utils/time';
+import { getZoneOffsetMinutes } from 'domain/reminders/zoneOffset';
+import { getUtcOffsetMinutes, MINUTE_MS } from 'utils/time';
 
 /** The system can report one press twice. A duplicate within this time of its dose is such a report. */
 const REDELIVERY_WINDOW_MS = MINUTE_MS;
@@ -8,6 +9,19 @@ const REDELIVERY_WINDOW_MS = MINUTE_MS;
 /** Creates the handler of "Mark as taken". It can run without a screen, so it reports its result in a notification. */
 export function createMarkAsTakenHandler({ services, log, getState, waitUntilIdle }) {
   const { device, notificationScheduler: scheduler } = services;
+
+  /** After travel, Date keeps the zone of the launch until the app reloads. */
+  function getPhoneOffsetMinutes(time) {
+    const { timeZone } = device.settingsStore.getState();
+    if (timeZone !== device.settingsStore.getInitialState().timeZone) {
+      try {
+        return getZoneOffsetMinutes(time, timeZone);
+      } catch {
+        log.warn('The offset of the new time zone could not be read');
+      }
+    }
+    return getUtcOffsetMinutes(time);
+  }
 
   /** Logs request, and resolves with the text that reports the result, or null if the user has already seen it. */
   async function logAndDescribeDose(request, { action, pressTime }) {
@@ -23,12 +37,14 @@ export function createMarkAsTakenHandler({ services, log, getState, waitUntilIdl
     if (!isDuplicate) {
       return getDoseLoggedText(getState().data, { reminderId: action.reminderId, dose, violations }, locale);
     }
-    const isRedelivery = dose !== null && pressTime - Date.parse(dose.loggedAt) < REDELIVERY_WINDOW_MS;
+    const isRedelivery = dose !== null && Math.abs(pressTime - Date.parse(dose.loggedAt)) < REDELIVERY_WINDOW_MS;
     return isRedelivery ? null : getAlreadyLoggedText(dose, pressTime, locale);
   }
 
   return async (press) => {
-    const request = createDoseRequest(press.action, press.pressTime);
+    // The limit check must count the doses from Siri and the watch.
+    await getState().drainInbox();
+    const request = createDoseRequest(getState().data, press, getPhoneOffsetMinutes(press.pressTime));
     const text = await logAndDescribeDose(request, press);
     if (text) {
       await scheduler
