@@ -5,6 +5,7 @@ import { Linking, Platform } from 'react-native';
 import {
   ACTION_ID,
   ANDROID_CHANNEL,
+  fromNotifeeEntry,
   IOS_CATEGORY,
   toAndroidTrigger,
   toIosTrigger,
@@ -88,6 +89,10 @@ export function createNotifeeScheduler() {
   async function handleEvent({ type, detail }) {
     if (type === EventType.ACTION_PRESS) {
       await handlePress(detail);
+      if (!isAndroid) {
+        // Notifee keeps the latest press until this reads it, and would report it as a new one after a reload.
+        await notifee.getInitialNotification();
+      }
     } else if (type === EventType.DELIVERED) {
       await handleDelivery();
     }
@@ -104,8 +109,11 @@ export function createNotifeeScheduler() {
     schedule,
     cancel: (ids) => notifee.cancelTriggerNotifications(ids),
     getPendingIds: () => notifee.getTriggerNotificationIds(),
+    getPendingNotifications: async () => (await notifee.getTriggerNotifications()).map(fromNotifeeEntry),
     displayNotification,
-    clearDisplayedNotifications: () => notifee.cancelDisplayedNotifications(),
+    getDisplayedNotifications: async () => (await notifee.getDisplayedNotifications()).map(fromNotifeeEntry),
+    /** Without ids, it clears them all. */
+    clearDisplayedNotifications: (ids) => notifee.cancelDisplayedNotifications(ids),
     openNotificationSettings: () => (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings()),
     openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     /** handler({ action, pressTime }) receives each press of "Mark as taken", possibly twice. */

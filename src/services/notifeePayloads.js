@@ -22,13 +22,13 @@ export const IOS_CATEGORY = {
   actions: [{ id: ACTION_ID, title: ACTION_TITLE, foreground: true, authenticationRequired: true }],
 };
 
-export function toNotifeeNotification({ id, title, subtitle, body, action }) {
+export function toNotifeeNotification({ id, title, subtitle, body, nameKey, action }) {
   return {
     id,
     title,
     ...(subtitle && { subtitle }),
     body,
-    data: action ? { action: JSON.stringify(action) } : {},
+    data: { ...(action && { action: JSON.stringify(action) }), ...(nameKey && { nameKey }) },
     android: {
       channelId: ANDROID_CHANNEL.id,
       category: AndroidCategory.REMINDER,
@@ -43,6 +43,11 @@ export function toNotifeeNotification({ id, title, subtitle, body, action }) {
     },
     ios: { sound: 'default', ...(action && { categoryId: IOS_CATEGORY.id }) },
   };
+}
+
+/** A notification that the system created, such as Android's group summary, has no data. */
+export function fromNotifeeEntry({ notification: { id, title, body, data } }) {
+  return { id, title, body, nameKey: data?.nameKey };
 }
 
 /** Notifee rejects a time that has passed since planning, and iOS would truncate a fraction of a second. */

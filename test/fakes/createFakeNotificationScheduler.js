@@ -17,6 +17,7 @@ function findNextRepeatTime({ time, repeat }, afterTime) {
 }
 
 const omitIds = (notifications, ids) => notifications.filter(({ id }) => !ids.includes(id));
+const pickListedFields = ({ id, title, body, nameKey }) => ({ id, title, body, nameKey });
 
 /**
  * Creates an in-memory notification system with the limits of platform, 'ios' or 'android'.
@@ -80,8 +81,14 @@ export function createFakeNotificationScheduler({ platform = 'ios', status = 'gr
     }),
     cancel: createMethod('cancel', (ids) => setState({ pending: omitIds(getState().pending, ids) })),
     getPendingIds: createMethod('getPendingIds', () => getState().pending.map(({ id }) => id)),
+    getPendingNotifications: createMethod('getPendingNotifications', () => getState().pending.map(pickListedFields)),
     displayNotification: createMethod('displayNotification', showNotification),
-    clearDisplayedNotifications: createMethod('clearDisplayedNotifications', () => setState({ displayed: [] })),
+    getDisplayedNotifications: createMethod('getDisplayedNotifications', () =>
+      getState().displayed.map(pickListedFields),
+    ),
+    clearDisplayedNotifications: createMethod('clearDisplayedNotifications', (ids) =>
+      setState({ displayed: ids ? omitIds(getState().displayed, ids) : [] }),
+    ),
     openNotificationSettings: async () => scheduler.openedSettings.push('notifications'),
     openAlarmSettings: async () => scheduler.openedSettings.push('alarms'),
     onAction(handler) {

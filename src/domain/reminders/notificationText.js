@@ -1,4 +1,5 @@
 // The { title, body } of every kind of notification. Only this module decides whether a notification shows a name.
+// A text with a name also has a nameKey, which identifies the setting that allowed the name.
 
 import { formatDoseDayAndTime, formatDoseTime } from 'domain/doseText';
 import { getErrorMessage } from 'domain/errors';
@@ -13,13 +14,21 @@ const HIDDEN_NAME_TITLE = 'Sincedose';
 /** The subtitle of the last scheduled occurrence, on a system that does not run the app to schedule more. */
 export const LAST_OCCURRENCE_SUBTITLE = 'Open the app to keep this reminder on';
 
+function getReminderNameKey({ id, medicationId }) {
+  return `${id}:${medicationId}`;
+}
+
 /** medication is null for a reminder without one. */
-export function getReminderText(medication, { hideName }) {
-  if (hideName || !medication) {
+export function getReminderText(medication, reminder) {
+  if (reminder.hideName || !medication) {
     return { title: HIDDEN_NAME_TITLE, body: 'Medication reminder' };
   }
   const amount = formatAmount(medication.defaultAmount, medication.unit);
-  return { title: getDisplayName(medication), body: `Medication reminder. “Mark as taken” logs ${amount}.` };
+  return {
+    title: getDisplayName(medication),
+    body: `Medication reminder. “Mark as taken” logs ${amount}.`,
+    nameKey: getReminderNameKey(reminder),
+  };
 }
 
 function isAlertNameHidden({ preferences, reminders }, medication) {
@@ -29,11 +38,20 @@ function isAlertNameHidden({ preferences, reminders }, medication) {
   );
 }
 
+/** A notification with any other nameKey shows a name that has since been hidden or deleted. */
+export function listAllowedNameKeys(data) {
+  return [
+    ...data.reminders.filter(({ hideName }) => !hideName).map(getReminderNameKey),
+    ...data.medications.filter((medication) => !isAlertNameHidden(data, medication)).map(({ id }) => id),
+  ];
+}
+
 export function getWaitAlertText(data, medication) {
-  return {
-    title: isAlertNameHidden(data, medication) ? HIDDEN_NAME_TITLE : getDisplayName(medication),
-    body: 'Your wait was set to end now. Open Sincedose to check.',
-  };
+  const body = 'Your wait was set to end now. Open Sincedose to check.';
+  if (isAlertNameHidden(data, medication)) {
+    return { title: HIDDEN_NAME_TITLE, body };
+  }
+  return { title: getDisplayName(medication), body, nameKey: medication.id };
 }
 
 export function getRefillAlertText(data, medication) {
@@ -41,18 +59,20 @@ export function getRefillAlertText(data, medication) {
     return { title: 'Refill reminder', body: 'One of your medications is running low.' };
   }
   const stock = formatAmount(medication.stock, medication.unit);
-  return { title: 'Refill reminder', body: `${getDisplayName(medication)}: ${stock} left.` };
+  return { title: 'Refill reminder', body: `${getDisplayName(medication)}: ${stock} left.`, nameKey: medication.id };
 }
 
 /** Confirms the result of logDose. The name is hidden unless the reminder still exists and shows it. */
 export function getDoseLoggedText(data, { reminderId, dose, violations }, locale) {
-  const hideName = findReminder(data, reminderId)?.hideName ?? true;
+  const reminder = findReminder(data, reminderId);
+  const hideName = reminder?.hideName ?? true;
   const subject = hideName ? 'Taken' : `${getDisplayName(findMedication(data, dose.medicationId))}, taken`;
   const warnings = violations.map((violation) => `${getViolationTitle(violation, { hideName })}.`);
   return {
     title: `Logged ${formatAmount(dose.amount, dose.unit)}`,
     // Warnings come first, because a collapsed notification shows only the start of its body.
     body: [...warnings, `${subject} at ${formatDoseTime(dose, locale)}.`].join(' '),
+    ...(!hideName && { nameKey: getReminderNameKey(reminder) }),
   };
 }
 

@@ -1,4 +1,4 @@
-// A planned notification is { id, title, body, subtitle?, time, repeat, action }.
+// A planned notification is { id, title, body, subtitle?, nameKey?, time, repeat, action }.
 // repeat is 'daily', 'weekly' or null. action is the payload of "Mark as taken", or null for no such button.
 
 import countBy from 'lodash/countBy';

@@ -1,5 +1,8 @@
 // A wait alert ("Tell me then") is one notification at the end of a medication's current wait.
 
+import maxBy from 'lodash/maxBy';
+
+import { listChangedDoses } from 'domain/companion/dataChanges';
 import { getMedicationStatus } from 'domain/limits/status';
 import { findMedication, putRecord, requireMedication } from 'domain/records';
 import { MAX_DELIVERY_DELAY_MS } from 'domain/reminders/schedule';
@@ -26,22 +29,37 @@ export function setWaitAlertEnabled(data, medicationId, waitAlertEnabled) {
   return { data: putRecord(data, 'medications', { ...requireMedication(data, medicationId), waitAlertEnabled }) };
 }
 
-/** Returns true if the alert's wait had already ended when the change from previousData began a new one. */
-function belongsToEarlierWait(data, previousData, medication, now) {
-  const previous = findMedication(previousData, medication.id);
-  return (
-    Boolean(previous?.waitAlertEnabled) && !isWaiting(previousData, previous, now) && isWaiting(data, medication, now)
+/** A new dose's updatedAt is its loggedAt, which for a dose from Siri or the watch can be hours before now. */
+function getChangeTime({ previousData, data }, now) {
+  const dose = maxBy(listChangedDoses(previousData, data), 'updatedAt');
+  return dose ? Date.parse(dose.updatedAt) : now;
+}
+
+/** Returns true if the alert's wait had already ended when change began a new one. */
+function belongsToEarlierWait(change, medicationId, now) {
+  const { previousData, data } = change;
+  const previous = findMedication(previousData, medicationId);
+  const medication = findMedication(data, medicationId);
+  if (!previous?.waitAlertEnabled || !medication) {
+    return false;
+  }
+  const beginsWait = !isWaiting(previousData, previous, now) && isWaiting(data, medication, now);
+  return beginsWait && !isWaiting(previousData, previous, getChangeTime(change, now));
+}
+
+/** change is the { previousData, data } of one commit, which can be older than data. */
+export function listMedicationsWithExpiredAlert(data, change, now) {
+  return data.medications.filter(
+    (medication) =>
+      medication.waitAlertEnabled &&
+      (getWaitAlertTime(data, medication, now) === null || belongsToEarlierWait(change, medication.id, now)),
   );
 }
 
 /** Disables each wait alert whose wait has ended, so that it does not fire again for the next wait. */
-export function disableExpiredWaitAlerts(data, previousData, { now }) {
-  const isExpired = (medication) =>
-    medication.waitAlertEnabled &&
-    (getWaitAlertTime(data, medication, now) === null || belongsToEarlierWait(data, previousData, medication, now));
-
+export function disableExpiredWaitAlerts(data, change, { now }) {
   let nextData = data;
-  for (const { id } of data.medications.filter(isExpired)) {
+  for (const { id } of listMedicationsWithExpiredAlert(data, change, now)) {
     nextData = setWaitAlertEnabled(nextData, id, false).data;
   }
   return { data: nextData };

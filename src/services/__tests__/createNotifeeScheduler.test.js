@@ -26,12 +26,15 @@ const EVENT_NAME = 'app.notifee.notification-event';
 const NATIVE_METHOD_NAMES = [
   'cancelAllNotificationsWithIds',
   'cancelDisplayedNotification',
+  'cancelDisplayedNotificationsWithIds',
   'cancelTriggerNotificationsWithIds',
   'createChannel',
   'createTriggerNotification',
   'displayNotification',
+  'getDisplayedNotifications',
   'getInitialNotification',
   'getNotificationSettings',
+  'getTriggerNotifications',
   'isChannelBlocked',
   'isChannelCreated',
   'requestPermission',
@@ -105,6 +108,15 @@ it('gives a notification without an action no button and no payload', async () =
   const [notification] = nativeModule.displayNotification.mock.lastCall;
   expect(notification.data).toEqual({});
   expect(notification).not.toHaveProperty(Platform.select({ ios: 'ios.categoryId', android: 'android.actions' }));
+});
+
+it.each([
+  ['getPendingNotifications', 'getTriggerNotifications'],
+  ['getDisplayedNotifications', 'getDisplayedNotifications'],
+])('reads the text and nameKey back with %s', async (methodName, nativeMethodName) => {
+  nativeModule[nativeMethodName].mockResolvedValue([await scheduleNotification({ nameKey: 'r:m' })]);
+
+  expect(await scheduler[methodName]()).toEqual([{ ...text, nameKey: 'r:m' }]);
 });
 
 it('does not prompt when permission is already granted', async () => {
@@ -200,6 +212,22 @@ function defineIosTests() {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(handleAction).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('does not report a handled press again after a reload', async () => {
+    nativeModule.getInitialNotification.mockResolvedValueOnce(pressEvent.detail);
+    await emitEvent(EVENT_NAME, pressEvent);
+
+    scheduler.onAction(handleAction);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(handleAction).toHaveBeenCalledTimes(1);
+  });
+
+  it('clears displayed notifications by id', async () => {
+    await scheduler.clearDisplayedNotifications([text.id]);
+
+    expect(nativeModule.cancelDisplayedNotificationsWithIds).toHaveBeenCalledWith([text.id]);
   });
 
   it('removes only the displayed notification after a press, so that its repeat continues', async () => {

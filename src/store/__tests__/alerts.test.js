@@ -1,6 +1,7 @@
 import { selectMedication } from 'store/selectors';
 import { buildExportText, importText } from 'test/backupHelpers';
 import { buildDose, buildLimitGroup, buildMedication, NOW } from 'test/builders';
+import { buildInboxEntry } from 'test/companionFixtures';
 import { launchStore } from 'test/createTestStore';
 import { createStoreWithScheduler, deliverNextNotification, runAction } from 'test/notificationHelpers';
 import { HOUR_MS } from 'utils/time';
@@ -24,7 +25,12 @@ describe('refill alert', () => {
     const { scheduler } = await launchAndCrossThreshold();
 
     expect(scheduler.listDisplayed()).toEqual([
-      { id: `refill:${medication.id}`, title: 'Refill reminder', body: 'Ibuprofen: 4 tablets left.' },
+      {
+        id: `refill:${medication.id}`,
+        title: 'Refill reminder',
+        body: 'Ibuprofen: 4 tablets left.',
+        nameKey: medication.id,
+      },
     ]);
   });
 
@@ -97,6 +103,28 @@ describe('wait alert', () => {
     await runAction(store, ...action);
 
     expect(scheduler.listPending()).toMatchObject([{ time: NOW + expectedHourCount * HOUR_MS }]);
+  });
+
+  /** Adds a watch dose as native code does while the app is not running, then launches at launchTime. */
+  async function launchAfterWatchDose({ doseTime, launchTime }) {
+    const { services, scheduler } = await launchAndEnableAlert();
+    services.companion.addInboxEntry(buildInboxEntry(medication, { time: doseTime }), { sendsEvent: false });
+    await scheduler.cancel(services.companion.getSnapshot().waitAlertIds[medication.id]);
+    jest.setSystemTime(launchTime);
+    await launchStore(services);
+    return scheduler;
+  }
+
+  it.each([2.5, 5])('moves after a watch dose during the wait that is drained %d hours later', async (hourCount) => {
+    const scheduler = await launchAfterWatchDose({ doseTime: NOW, launchTime: NOW + hourCount * HOUR_MS });
+
+    expect(scheduler.listPending()).toMatchObject([{ time: NOW + 6 * HOUR_MS }]);
+  });
+
+  it('does not move after a watch dose that follows the end of the wait', async () => {
+    const scheduler = await launchAfterWatchDose({ doseTime: NOW + 2.5 * HOUR_MS, launchTime: NOW + 5 * HOUR_MS });
+
+    expect(scheduler.listPending()).toEqual([]);
   });
 
   it('does not stay at the earlier time when moving it fails', async () => {

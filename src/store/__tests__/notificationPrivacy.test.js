@@ -1,5 +1,7 @@
 import { buildDose, buildLimitGroup, buildMedication, buildReminder, NOW } from 'test/builders';
+import { launchStore } from 'test/createTestStore';
 import { createStoreWithScheduler, deliverNextNotification, runAction } from 'test/notificationHelpers';
+import { MINUTE_MS } from 'utils/time';
 
 const NAME_PATTERN = /sumatriptan|migraine|triptans/i;
 
@@ -50,6 +52,71 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await runAction(store, 'updateReminder', reminder.id, { hideName: true });
 
     expect(JSON.stringify(scheduler.listPending())).not.toMatch(NAME_PATTERN);
+  });
+});
+
+describe('a named Android alarm that is overdue at launch', () => {
+  const reminder = buildReminder(medication, { hideName: false });
+
+  async function launchWithOverdueAlarm() {
+    const { services, scheduler } = await createStoreWithScheduler(
+      { medications: [medication], reminders: [reminder] },
+      { platform: 'android' },
+    );
+    const [alarm] = scheduler.listPending();
+    jest.setSystemTime(alarm.time + 5 * MINUTE_MS);
+    return { store: await launchStore(services), scheduler, alarm };
+  }
+
+  it('is not scheduled again while its text is unchanged', async () => {
+    const { scheduler, alarm } = await launchWithOverdueAlarm();
+
+    expect(scheduler.listPending()[0]).toBe(alarm);
+  });
+
+  it('loses its name when hideName is turned on', async () => {
+    const { store, scheduler, alarm } = await launchWithOverdueAlarm();
+
+    await runAction(store, 'updateReminder', reminder.id, { hideName: true });
+
+    expect(await deliverNextNotification(scheduler)).toMatchObject({ id: alarm.id, title: 'Sincedose' });
+  });
+});
+
+describe('displayed notifications', () => {
+  const reminder = buildReminder(medication, { kind: 'once', date: '2027-01-09', time: '16:00' });
+
+  /** Displays a reminder, the result of its press, a refill alert and a wait alert. */
+  async function launchAndDisplayEachKind({ hideName }) {
+    const { store, scheduler } = await createStoreWithScheduler({
+      ...collections,
+      reminders: [{ ...reminder, hideName }],
+      preferences: { hideAlertNames: false },
+    });
+    const notification = await deliverNextNotification(scheduler);
+    await scheduler.pressAction(notification);
+    await scheduler.deliverNotification(notification);
+    await deliverNextNotification(scheduler);
+    return { store, scheduler };
+  }
+
+  it.each([
+    ['hideName is turned on', ['updateReminder', reminder.id, { hideName: true, enabled: false }]],
+    ['the medication is deleted', ['deleteMedication', medication.id]],
+  ])('are removed if they have a name and %s', async (_, action) => {
+    const { store, scheduler } = await launchAndDisplayEachKind({ hideName: false });
+
+    await runAction(store, ...action);
+
+    expect(scheduler.listDisplayed()).toEqual([]);
+  });
+
+  it.each([false, true])('stay while hideName=%s is unchanged', async (hideName) => {
+    const { store, scheduler } = await launchAndDisplayEachKind({ hideName });
+
+    await runAction(store, 'handleForeground');
+
+    expect(scheduler.listDisplayed()).toHaveLength(4);
   });
 });
 

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 
 import {
@@ -5,7 +6,8 @@ import {
   listNotificationSources,
   listRefillAlerts,
 } from 'domain/reminders/notificationSources';
-import { disableExpiredWaitAlerts } from 'domain/reminders/waitAlerts';
+import { listAllowedNameKeys } from 'domain/reminders/notificationText';
+import { disableExpiredWaitAlerts, listMedicationsWithExpiredAlert } from 'domain/reminders/waitAlerts';
 import { createNotificationReconciler } from 'store/effects/createNotificationReconciler';
 
 function haveSourcesChanged(previousData, data) {
@@ -13,14 +15,36 @@ function haveSourcesChanged(previousData, data) {
   return !isEqual(listNotificationSources(previousData, now), listNotificationSources(data, now));
 }
 
+function hasNewlyHiddenName(previousData, data) {
+  return difference(listAllowedNameKeys(previousData), listAllowedNameKeys(data)).length > 0;
+}
+
 /**
  * Creates the effect that requests permission, shows refill alerts and reconciles. A failed step stops no other.
  * Beside the store's triggers it takes 'reconcile', and 'prompt', which requests permission first.
  */
 export function createNotificationEffect(context) {
-  const { services, log, applyTransition } = context;
+  const { services, log, getState, applyTransition } = context;
   const { notificationScheduler: scheduler } = services;
   const reconcileNotifications = createNotificationReconciler(context);
+
+  async function expireWaitAlerts(change) {
+    if (listMedicationsWithExpiredAlert(getState().data, change, Date.now()).length > 0) {
+      // A dose in the inbox can have extended the wait.
+      await getState().drainInbox();
+      await applyTransition((data, environment) => disableExpiredWaitAlerts(data, change, environment));
+    }
+  }
+
+  /** Displaying them again without the name would sound again and, on iOS, replace the repeat with the same id. */
+  async function clearNotificationsWithHiddenName() {
+    const notifications = await scheduler.getDisplayedNotifications();
+    const allowedKeys = listAllowedNameKeys(getState().data);
+    const ids = notifications.filter(({ nameKey }) => nameKey && !allowedKeys.includes(nameKey)).map(({ id }) => id);
+    if (ids.length > 0) {
+      await scheduler.clearDisplayedNotifications(ids);
+    }
+  }
 
   return async ({ trigger, previousData, data }) => {
     const shouldRequestPermission = trigger === 'prompt' || hasNewNotificationSetting(previousData, data);
@@ -35,13 +59,12 @@ export function createNotificationEffect(context) {
     if (trigger === 'erase') {
       await scheduler.clearDisplayedNotifications().catch(() => log.warn('Notifications could not be cleared'));
     }
-    if (data.medications.some(({ waitAlertEnabled }) => waitAlertEnabled)) {
-      await applyTransition((latestData, environment) =>
-        disableExpiredWaitAlerts(latestData, previousData, environment),
-      ).catch(() => log.warn('Expired wait alerts could not be disabled'));
-    }
+    await expireWaitAlerts({ previousData, data }).catch(() => log.warn('Expired wait alerts could not be disabled'));
     if (trigger !== 'commit' || shouldRequestPermission || haveSourcesChanged(previousData, data)) {
       await reconcileNotifications();
+    }
+    if (trigger !== 'commit' || hasNewlyHiddenName(previousData, data)) {
+      await clearNotificationsWithHiddenName().catch(() => log.warn('Notifications could not be cleared'));
     }
   };
 }

@@ -31,15 +31,19 @@ export function createNotificationReconciler({ services, log, getState, setState
     }
   }
 
-  function needsScheduling(notification, now) {
-    const scheduled = scheduledById.get(notification.id);
-    // Scheduling an overdue notification again could show it twice.
-    return scheduled ? !isEqual(scheduled, notification) : notification.time > now;
+  function needsScheduling(notification, { now, pendingNotifications }) {
+    const { id, title, body, time } = notification;
+    if (scheduledById.has(id)) {
+      return !isEqual(scheduledById.get(id), notification);
+    }
+    // Scheduling an overdue notification again could show it twice, so only a change of its text does that.
+    const hasSameText = (pending) => pending.id === id && pending.title === title && pending.body === body;
+    return time > now || !pendingNotifications.some(hasSameText);
   }
 
   /** Resolves with true if the system now holds all the notifications of one source. */
-  async function scheduleSource({ id, notifications }, now) {
-    const changedNotifications = notifications.filter((notification) => needsScheduling(notification, now));
+  async function scheduleSource({ id, notifications }, queueState) {
+    const changedNotifications = notifications.filter((notification) => needsScheduling(notification, queueState));
     if (changedNotifications.length === 0) {
       return notifications.length > 0;
     }
@@ -59,6 +63,8 @@ export function createNotificationReconciler({ services, log, getState, setState
   /** Resolves with the plan, split into the entries that are scheduled and those that are not. */
   async function applyPlan() {
     await refreshPermission();
+    const pendingNotifications = await scheduler.getPendingNotifications();
+    // Read last, so that a notification that is delivered between the two calls is not planned again.
     const pendingIds = await scheduler.getPendingIds();
     const now = Date.now();
     const sources = listNotificationSources(getState().data, now);
@@ -70,7 +76,7 @@ export function createNotificationReconciler({ services, log, getState, setState
     await cancelNotifications(difference(pendingIds, plannedIds));
     const scheduled = [];
     for (const entry of plan) {
-      if (await scheduleSource(entry, now)) {
+      if (await scheduleSource(entry, { now, pendingNotifications })) {
         scheduled.push(entry);
       }
     }
