@@ -30,8 +30,9 @@ function listStockEvents(data, dose) {
   return listEventsWhere(data.stockEvents, 'doseId', dose.id, { startTime: Date.parse(dose.loggedAt) });
 }
 
+/** The result is capped, because after a merge the events can hold the same edit from both copies. */
 function getDeductedAmount(data, dose) {
-  return sumAmounts(listStockEvents(data, dose).map((event) => -event.delta));
+  return Math.min(getStockAmount(data, dose), sumAmounts(listStockEvents(data, dose).map((event) => -event.delta)));
 }
 
 /** Returns true if stock reached 0 before the whole of dose was deducted. */
@@ -50,7 +51,7 @@ export function compensateEditedDose(data, previousDose, dose, environment) {
   const amount = getStockAmount(data, dose);
   const increase = amount - getStockAmount(data, previousDose);
   // A decrease gives back only what was really deducted beyond the new amount.
-  const change = increase >= 0 ? increase : Math.min(0, amount - getDeductedAmount(data, dose));
+  const change = increase >= 0 ? increase : Math.min(0, amount - getDeductedAmount(data, previousDose));
   return subtractStock(data, dose, change, environment);
 }
 

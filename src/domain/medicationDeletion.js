@@ -5,15 +5,16 @@ import { formatAmount } from 'domain/units';
 import { sumAmounts } from 'utils/numbers';
 import { formatCount, formatList } from 'utils/text';
 
-/** Returns the name of each group that counts recent doses of medication for other members, with their 24-hour total. */
+/** Returns the name of each scope that counts recent doses of medication for other members, with their 24-hour total. */
 function listAffectedTotals(data, medication, now) {
   return listScopes(data, medication)
-    .filter((scope) => scope.group?.members.length > 1)
+    .filter((scope) => scope.members.length > 1)
     .flatMap((scope) => {
       const entries = listEntries(data, scope, now).filter(({ dose }) => dose.medicationId === medication.id);
       const amount = sumAmounts(listWindowEntries(entries, now, now).map((entry) => entry.amount ?? 0));
-      const amountText = amount > 0 ? ` (${formatAmount(amount, scope.group.unit)} in the last 24 hours)` : '';
-      return entries.length > 0 ? `“${scope.group.name}”${amountText}` : [];
+      const amountText = amount > 0 ? ` (${formatAmount(amount, scope.limits.unit)} in the last 24 hours)` : '';
+      const name = scope.group ? `“${scope.group.name}”` : 'the limits of its other products';
+      return entries.length > 0 ? `${name}${amountText}` : [];
     });
 }
 

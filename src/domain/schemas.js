@@ -83,7 +83,7 @@ export const medicationSchema = z.object({
   refillThreshold: allowUnset(quantitySchema),
   notes: allowUnset(createTextSchema(MAX_NOTE_LENGTH)),
   archived: z.boolean().default(false),
-  /** The earlier products that this one replaced. Their doses count toward its own limits. */
+  /** The products that this one replaced, oldest first. The doses of each count toward the own limits of all. */
   replacedMedicationIds: z.array(idSchema).max(1000).default([]),
   refillAlertSent: z.boolean().default(false),
   waitAlertEnabled: z.boolean().default(false),

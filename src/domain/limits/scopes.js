@@ -16,9 +16,17 @@ export function listScopes(data, medication) {
   return [createOwnScope(data, medication), ...groupScopes];
 }
 
+function getFirstProductId(medication) {
+  return medication.replacedMedicationIds[0] ?? medication.id;
+}
+
+/** Its members are medication, then the earlier and later products of the same medication. */
 export function createOwnScope(data, medication) {
-  const replacedMedications = medication.replacedMedicationIds.flatMap((id) => findMedication(data, id) ?? []);
-  const members = [medication, ...replacedMedications].map((member) => ({
+  const firstProductId = getFirstProductId(medication);
+  const otherProducts = data.medications.filter(
+    (other) => getFirstProductId(other) === firstProductId && other.id !== medication.id,
+  );
+  const members = [medication, ...otherProducts].map((member) => ({
     medication: member,
     amountPerUnit: member.unit === medication.unit ? 1 : null,
   }));

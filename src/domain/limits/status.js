@@ -44,12 +44,17 @@ function getWaitStartTime(blockingViolation, scopeEntries, now) {
   return Math.min(Date.parse(dose.takenAt), now);
 }
 
-/** Returns the latest dose of medication or of a product that it replaced, or null. */
+/** Returns the latest dose of any product of medication, or null. */
 export function findLastDose(data, medication) {
   const lastDoses = createOwnScope(data, medication).members.map((member) =>
     findLatestEvent(data.doseEvents, 'medicationId', member.medication.id),
   );
   return maxBy(lastDoses, (dose) => dose?.takenAt) ?? null;
+}
+
+function getTodayTotals(data, medication, today) {
+  const { members } = createOwnScope(data, medication);
+  return sumDosesByUnit(members.flatMap((member) => listDosesSinceDay(data, member.medication.id, today, today)));
 }
 
 export function isDailyMaxReached(usage) {
@@ -72,7 +77,6 @@ export function getMedicationStatus(data, medication, now) {
   const scopeEntries = scopes.map((scope) => ({ scope, entries: listEntries(data, scope, now) }));
   const usages = scopeEntries.flatMap(({ scope, entries }) => listScopeUsages(scope, entries, now, now));
   const blockingViolation = findBlockingViolation(medication, getCheckedAmount(medication, scopes), scopeEntries, now);
-  const today = getLocalDay(now);
 
   return {
     kind: getStatusKind(blockingViolation, usages),
@@ -83,7 +87,7 @@ export function getMedicationStatus(data, medication, now) {
     startTime: blockingViolation && getWaitStartTime(blockingViolation, scopeEntries, now),
     endTime: blockingViolation && blockingViolation.endTime,
     lastDose: findLastDose(data, medication),
-    todayTotals: sumDosesByUnit(listDosesSinceDay(data, medication.id, today, today)),
+    todayTotals: getTodayTotals(data, medication, getLocalDay(now)),
   };
 }
 
