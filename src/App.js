@@ -38,7 +38,7 @@ export function App({ services, store }) {
 function LoadedApp() {
   const { device } = useServices();
   const { isDark, colors } = useTheme();
-  const { theme: themePreference } = useAppStore(selectPreferences);
+  const { theme: themePreference, disclaimerAcceptedAt } = useAppStore(selectPreferences);
   const logError = useAppStore((state) => state.logError);
   const isDataLoaded = useAppStore((state) => state.loadStatus !== 'loading');
   // A recovery can reveal that app lock is on. The change of this key remounts AppLock, which then starts locked.
@@ -67,7 +67,8 @@ function LoadedApp() {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <ReloadProvider>
         <AppLock key={isLockUnknown}>
-          <ToastProvider>
+          {/* Erase all data changes the key, which removes any toast that names a medication. */}
+          <ToastProvider key={disclaimerAcceptedAt === null}>
             <ModalCountProvider>
               <CurrentFlow />
             </ModalCountProvider>

@@ -7,6 +7,7 @@ import {
   advanceTime,
   changeDeviceSettings,
   launchApp,
+  longPressButton,
   openTab,
   pressButton,
   pressControl,
@@ -31,6 +32,18 @@ it('applies the dark theme', async () => {
   await pressControl('radio', 'Dark');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: DARK_COLORS.onSurface });
+});
+
+it('removes a warning that names a medication when all data is erased', async () => {
+  await renderApp({ medications: [buildMedication({ maxDoseAmount: 1 })] });
+  await longPressButton('Log Ibuprofen');
+  await openTab('Settings');
+  expect(screen.getByText(/Ibuprofen/)).toBeOnTheScreen();
+
+  await pressButton('Erase all data');
+  await pressButton('Erase everything');
+
+  expect(screen.queryByText(/Ibuprofen/)).not.toBeOnTheScreen();
 });
 
 describe('after a change of time zone', () => {

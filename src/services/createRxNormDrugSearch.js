@@ -21,6 +21,8 @@ export function createRxNormDrugSearch({ storage, baseUrl = RXNORM_BASE_URL }) {
     timeout: SEARCH_TIMEOUT_MS,
     // React Native stores and sends cookies by default.
     withCredentials: false,
+    // Keeps the searched names out of Android's HTTP disk cache.
+    headers: { 'Cache-Control': 'no-store' },
     validateStatus: (status) => status === 200,
   });
 
