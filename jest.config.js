@@ -17,11 +17,6 @@ function createPlatformProject(platform) {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', '(.pnpm|uuid|open-dyslexic|'),
     ),
-    moduleNameMapper: {
-      // The precompiled build has no worklets, so it logs an error for each row.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
   };
 }
 

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { ChipGroup } from 'components/ui';
 import { useTheme } from 'contexts/ThemeContext';
-import { getDisplayName } from 'domain/records';
+import { getNameWithArchiveState } from 'domain/records';
 import { useStoreWhileFocused } from 'hooks/useStoreWhileFocused';
 import { getMedicationColor } from 'styles/theme';
 
@@ -12,7 +12,7 @@ export function MedicationFilter({ medicationId, onChange }) {
   const medications = useStoreWhileFocused((state) => state.data.medications);
   const medicationOptions = sortBy(medications, 'archived').map((medication) => ({
     value: medication.id,
-    label: `${getDisplayName(medication)}${medication.archived ? ' (archived)' : ''}`,
+    label: getNameWithArchiveState(medication),
     color: getMedicationColor(theme, medication),
     hasDot: true,
   }));

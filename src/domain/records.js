@@ -30,6 +30,11 @@ export function getDisplayName(medication) {
   return medication.nickname || medication.clinicalName;
 }
 
+/** For a list that includes archived medications, since a new product often has the name of the one it replaced. */
+export function getNameWithArchiveState(medication) {
+  return medication.archived ? `${getDisplayName(medication)} (archived)` : getDisplayName(medication);
+}
+
 /** Returns data with record replacing the one with its id in a list collection, or appended to it. */
 export function putRecord(data, collectionName, record) {
   const records = data[collectionName];

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -37,6 +37,8 @@ function VisibleModal({ modal, label, isSheet = false, onRequestClose = modal.cl
       animationOutTiming={ANIMATION_DURATION_MS}
       backdropTransitionInTiming={ANIMATION_DURATION_MS}
       backdropTransitionOutTiming={ANIMATION_DURATION_MS}
+      // The default backdrop is a control that a screen reader reaches but cannot name.
+      customBackdrop={<View style={styles.backdrop} />}
       backdropOpacity={0.55}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
@@ -75,6 +77,7 @@ function VisibleModal({ modal, label, isSheet = false, onRequestClose = modal.cl
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
 });

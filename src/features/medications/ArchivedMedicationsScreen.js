@@ -1,8 +1,6 @@
-import { MedicationAvatar } from 'components/MedicationAvatar';
-import { EmptyState, ListCard, ListRow, StackScreen, Text } from 'components/ui';
+import { MedicationChoices } from 'components/MedicationChoices';
+import { EmptyState, StackScreen, Text } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
-import { describeUsualDose } from 'domain/doseText';
-import { getDisplayName } from 'domain/records';
 import { selectArchivedMedications } from 'store/selectors';
 
 export function ArchivedMedicationsScreen({ navigation }) {
@@ -22,17 +20,10 @@ export function ArchivedMedicationsScreen({ navigation }) {
   }
   return (
     <StackScreen title="Archived">
-      <ListCard>
-        {medications.map((medication) => (
-          <ListRow
-            key={medication.id}
-            leading={<MedicationAvatar medication={medication} size={40} />}
-            title={getDisplayName(medication)}
-            subtitle={describeUsualDose(medication)}
-            onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
-          />
-        ))}
-      </ListCard>
+      <MedicationChoices
+        medications={medications}
+        onSelect={({ id }) => navigation.navigate('MedicationDetail', { medicationId: id })}
+      />
       <Text variant="secondary" color="onSurfaceVariant" align="center">
         These stay in History, Insights and exports. Open one to restore it.
       </Text>

@@ -7,7 +7,7 @@ import { CountLimitFields } from 'features/sharedLimits/components/CountLimitFie
 import { DeleteGroupRow } from 'features/sharedLimits/components/DeleteGroupRow';
 import { MembersField } from 'features/sharedLimits/components/MembersField';
 import { ProductChangeDialog } from 'features/sharedLimits/components/ProductChangeDialog';
-import { getMemberName } from 'features/sharedLimits/getMemberName';
+import { getNameWithArchiveState } from 'domain/records';
 import { listConvertedMedications } from 'features/sharedLimits/sharedLimitFormValues';
 import { useSharedLimitForm } from 'features/sharedLimits/useSharedLimitForm';
 
@@ -41,7 +41,7 @@ export function SharedLimitFormScreen({ route }) {
                 key={medication.id}
                 control={control}
                 name={`amountsPerUnit.${medication.id}`}
-                label={getMemberName(medication)}
+                label={getNameWithArchiveState(medication)}
                 suffix={`${getPluralUnit(values.unit)} per ${medication.unit}`}
               />
             ))}

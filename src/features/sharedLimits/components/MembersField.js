@@ -4,7 +4,7 @@ import { useFormField } from 'components/form';
 import { MedicationAvatar } from 'components/MedicationAvatar';
 import { Field, ListCard, OptionRow, Section } from 'components/ui';
 import { describeUsualDose } from 'domain/doseText';
-import { getMemberName } from 'features/sharedLimits/getMemberName';
+import { getNameWithArchiveState } from 'domain/records';
 
 export function MembersField({ control, medications }) {
   const { value: selectedIds, onChange, error, containerRef } = useFormField({ control, name: 'medicationIds' });
@@ -17,7 +17,7 @@ export function MembersField({ control, medications }) {
               key={medication.id}
               role="checkbox"
               leading={<MedicationAvatar medication={medication} size={40} />}
-              title={getMemberName(medication)}
+              title={getNameWithArchiveState(medication)}
               subtitle={describeUsualDose(medication)}
               isSelected={selectedIds.includes(medication.id)}
               onPress={() => onChange(xor(selectedIds, [medication.id]))}

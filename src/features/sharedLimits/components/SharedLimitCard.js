@@ -7,7 +7,7 @@ import { useTheme } from 'contexts/ThemeContext';
 import { createGroupScope, listEntries } from 'domain/limits/scopes';
 import { listScopeUsages } from 'domain/limits/usage';
 import { formatAmount } from 'domain/units';
-import { getMemberName } from 'features/sharedLimits/getMemberName';
+import { getNameWithArchiveState } from 'domain/records';
 import { selectData, selectNow } from 'store/selectors';
 import { formatCount } from 'utils/text';
 
@@ -41,7 +41,7 @@ export function SharedLimitCard({ group, onEdit }) {
         <Row key={member.medication.id}>
           {!isStacked && <MedicationAvatar medication={member.medication} size={32} />}
           <Column isFlexible>
-            <LabeledValue label={getMemberName(member.medication)} value={describeMember(member, group)} />
+            <LabeledValue label={getNameWithArchiveState(member.medication)} value={describeMember(member, group)} />
           </Column>
         </Row>
       ))}
