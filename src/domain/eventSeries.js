@@ -7,7 +7,6 @@ import groupBy from 'lodash/groupBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
-import { memoizeByReference } from 'utils/memoize';
 import { toTimestamp } from 'utils/time';
 
 function getMonth(timestamp) {
@@ -33,13 +32,20 @@ function indexEventsByField(events, field) {
   return eventsByValue;
 }
 
-const getFieldIndexes = memoizeByReference(() => ({}));
+const NO_EVENTS = [];
+
+/** For each field, a WeakMap from a partition to its index. A lookup of an old dose reads one for every month. */
+const indexCachesByField = {};
 
 /** Returns the events of partition whose field equals value, from an index that is built at first use. */
 export function listPartitionEventsWhere(partition, field, value) {
-  const indexes = getFieldIndexes(partition);
-  indexes[field] ??= indexEventsByField(partition.events, field);
-  return indexes[field].get(value) ?? [];
+  const cache = (indexCachesByField[field] ??= new WeakMap());
+  let index = cache.get(partition);
+  if (!index) {
+    index = indexEventsByField(partition.events, field);
+    cache.set(partition, index);
+  }
+  return index.get(value) ?? NO_EVENTS;
 }
 
 /** Events with equal timestamps keep their order. */
