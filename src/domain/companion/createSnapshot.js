@@ -121,6 +121,7 @@ export function createSnapshot(data, { now, locale, processedIds, previous = nul
     phraseMedications: data.preferences.appLockEnabled ? [] : watchMedications.map(({ id, name }) => ({ id, name })),
     waitAlertIds: groupWaitAlertIds(data),
     voice: {
+      appLockEnabled: data.preferences.appLockEnabled,
       locale,
       medications: voiceMedications,
       limitGroups: data.limitGroups.map((group) => pick(group, GROUP_FIELDS)),

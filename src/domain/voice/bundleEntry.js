@@ -36,13 +36,21 @@ function createResponse({ command, now, entryId, inbox, snapshot: snapshotText }
     return { type: 'answer', text: 'Open Sincedose once, then ask again. Nothing was logged.' };
   }
 
-  const context = { data, now, locale: snapshot.voice.locale };
+  // App lock keeps names from someone who holds the unlocked phone, so Siri only logs a medication that is named to it.
+  const { appLockEnabled, locale } = snapshot.voice;
+  if (appLockEnabled && command.type !== 'log') {
+    return { type: 'answer', text: 'App lock is on. Open Sincedose to see that.' };
+  }
+
+  const context = { data, now, locale };
   const response = resolveCommand(command, context);
   switch (response.type) {
     case 'log':
       return createLogResponse(response, entryId, context);
     case 'choose':
-      return { type: 'choose', text: response.text, medications: listEntities(response.medications) };
+      return appLockEnabled
+        ? { type: 'answer', text: 'Several medications match, so nothing was logged. Say the full name.' }
+        : { type: 'choose', text: response.text, medications: listEntities(response.medications) };
     case 'confirm':
       return { type: 'confirm', text: toSpokenText(response.text) };
     default:

@@ -12,7 +12,7 @@ export function AssistantSection({ exampleMedication }) {
 function SiriSection({ exampleMedication }) {
   const { appLockEnabled } = useAppStore(selectPreferences);
   const footnote = appLockEnabled
-    ? 'While app lock is on, your medications’ names stay out of Siri’s suggestions, so Siri asks which one you mean.'
+    ? 'While app lock is on, Siri only logs doses. It suggests no names and answers no questions.'
     : 'Siri answers without opening Sincedose, once your phone is unlocked.';
 
   return (
@@ -34,7 +34,7 @@ function ShortcutsSection() {
         <ListRow
           icon="comment-dots"
           title="Voice assistant"
-          subtitle="Add “in Sincedose” to a command. Not every assistant supports this."
+          subtitle="Add “in Sincedose” to a command. It needs US English, and not every assistant supports it."
         />
       </ListCard>
     </Section>
