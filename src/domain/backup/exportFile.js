@@ -14,25 +14,22 @@ export function getExportFileName(time) {
   return `sincedose-${toIsoDate(getLocalDay(time))}.json`;
 }
 
-async function serializeRecords(records, onProgress) {
-  const batchTexts = [];
-  for (const batch of chunk(records, BATCH_SIZE)) {
-    batchTexts.push(JSON.stringify(batch).slice(1, -1));
-    await onProgress();
-  }
-  return `[${batchTexts.join(',')}]`;
-}
-
 /** Resolves with data as the JSON of an export or backup. It awaits onProgress() after each batch of records. */
 export async function serializeExport(data, now, onProgress = noop) {
   const reminders = data.reminders.map((reminder) => omit(reminder, 'osNotificationIds'));
   const collections = { ...toCollections(data), reminders };
-  const members = [`"app":"${APP_ID}"`, `"schemaVersion":${SCHEMA_VERSION}`, `"exportedAt":"${toTimestamp(now)}"`];
+  // The parts are joined once, because each join copies tens of megabytes in a long history.
+  const parts = [`{"app":"${APP_ID}","schemaVersion":${SCHEMA_VERSION},"exportedAt":"${toTimestamp(now)}"`];
   for (const name of COLLECTION_NAMES) {
-    members.push(`"${name}":${await serializeRecords(collections[name], onProgress)}`);
+    parts.push(`,"${name}":[`);
+    for (const [index, batch] of chunk(collections[name], BATCH_SIZE).entries()) {
+      parts.push(index > 0 ? ',' : '', JSON.stringify(batch).slice(1, -1));
+      await onProgress();
+    }
+    parts.push(']');
   }
-  members.push(`"preferences":${JSON.stringify(data.preferences)}`);
-  return `{${members.join(',')}}`;
+  parts.push(`,"preferences":${JSON.stringify(data.preferences)}}`);
+  return parts.join('');
 }
 
 /** Returns true if two results of serializeExport differ only in exportedAt. */

@@ -36,6 +36,14 @@ it('parses an export into the data that was exported', async () => {
   );
 });
 
+it('serialises a collection that spans several batches', async () => {
+  const data = createAppData(generateHistory({ yearCount: 0.1 }));
+
+  const { doseEvents } = JSON.parse(await serializeExport(data, NOW));
+
+  expect(doseEvents).toEqual(toCollections(data).doseEvents);
+});
+
 it.each([
   ['a byte order mark', `\uFEFF${validText}`],
   ['indentation', indentedText],
