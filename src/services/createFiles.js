@@ -2,11 +2,13 @@ import { requireNativeModule } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const BACKUP_DIRECTORY_NAME = 'Backups';
 const SHARE_DIRECTORY_NAME = 'Shared';
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 /** In the cache directory. expo-document-picker writes the second, and expo-print the third. */
-const TEMPORARY_DIRECTORY_NAMES = [SHARE_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
+const TEMPORARY_DIRECTORY_NAMES = [SHARE_DIRECTORY_NAME, PICKER_DIRECTORY_NAME, 'Print'];
 const TEMPORARY_EXTENSION = '.tmp';
 
 function createDirectory(parentDirectory, name) {
@@ -72,13 +74,19 @@ export function createFiles() {
 
     /** Resolves with { uri, fileName, sizeBytes } of a temporary copy, or with null if the user cancels. */
     async pickFile() {
+      // iOS has already copied the file to its own temporary directory, where a second copy would leave it behind.
+      const copyToCacheDirectory = Platform.OS === 'android';
       // Android providers may type JSON as application/octet-stream, and may omit the size.
-      const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory });
       if (canceled) {
         return null;
       }
       const [{ uri, name }] = assets;
-      return { uri, fileName: name, sizeBytes: new File(uri).size };
+      const file = new File(uri);
+      if (!copyToCacheDirectory) {
+        await file.move(new File(createDirectory(Paths.cache, PICKER_DIRECTORY_NAME), 'picked'), { overwrite: true });
+      }
+      return { uri: file.uri, fileName: name, sizeBytes: file.size };
     },
 
     readPickedFile: async (uri) => new File(uri).text(),

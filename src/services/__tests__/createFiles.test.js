@@ -112,8 +112,29 @@ describe('picking', () => {
     const { uri } = createCacheFile('DocumentPicker', '{}');
     getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'export.json' }] });
 
-    expect(await files.pickFile()).toEqual({ uri, fileName: 'export.json', sizeBytes: 2 });
-    expect(await files.readPickedFile(uri)).toBe('{}');
+    const pickedFile = await files.pickFile();
+
+    expect(pickedFile).toEqual({
+      uri: expect.stringContaining('/DocumentPicker/'),
+      fileName: 'export.json',
+      sizeBytes: 2,
+    });
+    expect(await files.readPickedFile(pickedFile.uri)).toBe('{}');
+  });
+
+  it('leaves no copy after the temporary files are removed', async () => {
+    let copyUri;
+    getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
+      const copy = copyToCacheDirectory ? createCacheFile('DocumentPicker', '') : new File(Paths.cache, 'systemCopy');
+      copy.write('{}');
+      copyUri = copy.uri;
+      return { canceled: false, assets: [{ uri: copyUri, name: 'export.json' }] };
+    });
+    await files.pickFile();
+
+    await files.removeTemporaryFiles();
+
+    expect(new File(copyUri).exists).toBe(false);
   });
 });
 
