@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import { parseOrThrow } from 'domain/errors';
 import { removeEventsWhere } from 'domain/eventSeries';
-import { findGroupMember, listMedicationGroups } from 'domain/limitGroups/members';
+import { listMedicationGroups, resolveAmountPerUnit } from 'domain/limitGroups/members';
 import { putGroupMember } from 'domain/limitGroups/transitions';
 import { addTombstone, findMedication, putRecord, requireMedication } from 'domain/records';
 import { medicationSchema } from 'domain/schemas';
@@ -22,16 +22,12 @@ export function addMedication(data, { stock = null, ...fields }, environment) {
   return { data: nextData, medication: findMedication(nextData, id) };
 }
 
-/**
- * Returns data with medication as a member of each group of previous, its earlier version or the product it replaces.
- * amountsPerUnit holds new amounts by group id. Any other amount is kept only if it is still for the same unit.
- */
-export function carryOverMemberships(data, { previous, medication, amountsPerUnit = {} }, environment) {
+/** Returns data with medication as a member of each group of previous, its earlier version or the product it replaces. */
+export function carryOverMemberships(data, { previous, medication, amountsPerUnit }, environment) {
   let nextData = data;
   for (const group of listMedicationGroups(data, previous.id)) {
-    const keptAmount = medication.unit === previous.unit ? findGroupMember(group, previous.id).amountPerUnit : null;
-    const member = { medicationId: medication.id, amountPerUnit: amountsPerUnit[group.id] ?? keptAmount };
-    nextData = putGroupMember(nextData, group.id, member, environment);
+    const amountPerUnit = resolveAmountPerUnit(group, { previous, medication, amountsPerUnit });
+    nextData = putGroupMember(nextData, group.id, { medicationId: medication.id, amountPerUnit }, environment);
   }
   return nextData;
 }

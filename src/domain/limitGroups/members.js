@@ -22,3 +22,12 @@ export function exceedsSharedMaximum(medication, amountPerUnit, group) {
   const countedAmount = medication.defaultAmount * (amountPerUnit ?? (medication.unit === group.unit ? 1 : 0));
   return group.dailyMax !== null && roundAmount(countedAmount) > group.dailyMax;
 }
+
+/**
+ * Returns the amountPerUnit in group of medication, which edits or replaces the member previous.
+ * amountsPerUnit holds new amounts by group id. Without one, the stored amount is kept only if the unit is unchanged.
+ */
+export function resolveAmountPerUnit(group, { previous, medication, amountsPerUnit = {} }) {
+  const keptAmount = medication.unit === previous.unit ? findGroupMember(group, previous.id).amountPerUnit : null;
+  return amountsPerUnit[group.id] ?? keptAmount;
+}

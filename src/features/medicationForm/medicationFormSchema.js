@@ -1,12 +1,11 @@
 import * as z from 'zod';
 
 import { createNumberFieldSchema, createOptionalTextFieldSchema } from 'domain/formFields';
-import { exceedsSharedMaximum, findGroupMember } from 'domain/limitGroups/members';
+import { exceedsSharedMaximum, resolveAmountPerUnit } from 'domain/limitGroups/members';
 import { LIMIT_NAMES } from 'domain/limits/violationText';
 import { medicationSchema } from 'domain/schemas';
 import { createAmountPerUnitSchema, requireAfterUnitChange } from 'domain/unitFieldSchemas';
 import {
-  isUnitChanged,
   listGroupsToRecount,
   NUMBER_FIELDS,
   OPTIONAL_TEXT_FIELDS,
@@ -25,11 +24,10 @@ function findExceededMaximum(fields, { storedMedication, groups }) {
   if (ownType) {
     return LIMIT_NAMES[ownType];
   }
-  const exceededGroup = groups.find((group) => {
-    const { amountPerUnit } = findGroupMember(group, storedMedication.id);
-    const keptAmount = isUnitChanged(fields, storedMedication) ? null : amountPerUnit;
-    return exceedsSharedMaximum(fields, fields.amountsPerUnit[group.id] ?? keptAmount, group);
-  });
+  const change = { previous: storedMedication, medication: fields, amountsPerUnit: fields.amountsPerUnit };
+  const exceededGroup = groups.find((group) =>
+    exceedsSharedMaximum(fields, resolveAmountPerUnit(group, change), group),
+  );
   return exceededGroup ? `${exceededGroup.name} ${LIMIT_NAMES.dailyMax}` : null;
 }
 
