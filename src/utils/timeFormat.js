@@ -21,10 +21,15 @@ export function formatDay(day, template) {
   return dayjs(getDayStartTime(day)).format(template);
 }
 
+/** Returns "Jan 9, 2027". */
+export function formatFullDate(day) {
+  return formatDay(day, 'MMM D, YYYY');
+}
+
 /** Returns "Today", "Yesterday", "Tomorrow", "Dec 28", or "Dec 28, 2025" when day is over six months from now. */
 export function formatRelativeDay(day, now) {
   const dayOffset = day - getLocalDay(now);
-  return RELATIVE_DAY_NAMES[dayOffset] ?? formatDay(day, Math.abs(dayOffset) <= 180 ? 'MMM D' : 'MMM D, YYYY');
+  return RELATIVE_DAY_NAMES[dayOffset] ?? (Math.abs(dayOffset) <= 180 ? formatDay(day, 'MMM D') : formatFullDate(day));
 }
 
 /** Returns "5:00 PM", "5:00 PM tomorrow" or "5:00 PM on Jan 12", for use inside a sentence. */

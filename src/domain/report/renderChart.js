@@ -1,9 +1,9 @@
 import { findNearestColor } from 'domain/appearance';
-import { formatFullDate } from 'domain/report/reportText';
 import { getPluralUnit } from 'domain/units';
 import { getAxisLabelLength, layOutBars, listAxisTicks } from 'utils/barChartLayout';
 import { html } from 'utils/html';
 import { formatNumber } from 'utils/numbers';
+import { formatFullDate } from 'utils/timeFormat';
 
 const WIDTH = 250;
 const HEIGHT = 82;

@@ -3,10 +3,11 @@ import { renderDoseTable } from 'domain/report/renderDoseTable';
 import { renderMedicationName } from 'domain/report/renderMedicationName';
 import { renderMonthTables, renderTotalsTable } from 'domain/report/renderSummaryTables';
 import { REPORT_STYLES } from 'domain/report/reportStyles';
-import { describeProduct, formatFullDate, formatRange, listSectionFacts } from 'domain/report/reportText';
+import { describeProduct, formatRange, listSectionFacts } from 'domain/report/reportText';
 import { countRangeDays } from 'domain/statistics/datedDoses';
 import { html } from 'utils/html';
 import { formatCount } from 'utils/text';
+import { formatFullDate } from 'utils/timeFormat';
 
 const TITLE = 'As-needed medication report';
 const NO_DOSES_TEXT = 'No doses were logged on these dates.';

@@ -8,7 +8,7 @@ import { formatLimit } from 'domain/limits/statusText';
 import { truncateIndications } from 'domain/statistics/patterns';
 import { formatAmount } from 'domain/units';
 import { formatList, normalizeText } from 'utils/text';
-import { formatDay, formatDuration } from 'utils/timeFormat';
+import { formatDuration, formatFullDate } from 'utils/timeFormat';
 
 const MAX_INDICATION_COUNT = 10;
 
@@ -19,10 +19,6 @@ const LIMIT_PHRASES = {
   maxDaysPer30Days: (limit) => `at most ${limit} in any 30`,
   maxDoseAmount: (limit) => `at most ${limit} at a time`,
 };
-
-export function formatFullDate(day) {
-  return formatDay(day, 'MMM D, YYYY');
-}
 
 /** Returns "Oct 12, 2026 – Jan 9, 2027". */
 export function formatRange({ firstDay, lastDay }) {

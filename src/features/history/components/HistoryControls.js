@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { DayField } from 'components/DayField';
 import { MedicationFilter } from 'components/MedicationFilter';
-import { Banner, Button, Column, DateTimeField, IconButton, SearchField, TabHeader } from 'components/ui';
+import { Banner, Button, Column, IconButton, SearchField, TabHeader } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
 import { useTheme } from 'contexts/ThemeContext';
 import { MAX_CLINICAL_NAME_LENGTH } from 'domain/constants';
 import { formatHistoryDay } from 'domain/history/historyText';
 import { selectMedication, selectToday } from 'store/selectors';
-import { getDayStartTime, getLocalDay } from 'utils/time';
 
 /** The title and the filter controls. onChange receives the changed fields of filter. */
 export function HistoryControls({ filter, onChange }) {
@@ -34,14 +34,13 @@ export function HistoryControls({ filter, onChange }) {
       />
       <MedicationFilter medicationId={medicationId} onChange={(id) => onChange({ medicationId: id })} />
       {lastDay !== null && (
-        <DateTimeField
+        <DayField
           isLabelHidden
           label="Latest date shown"
-          mode="date"
           valueText={`${formatHistoryDay(lastDay, today)} and earlier`}
-          time={getDayStartTime(lastDay)}
-          maximumTime={getDayStartTime(today + 1) - 1}
-          onChange={(time) => onChange({ lastDay: getLocalDay(time) })}
+          day={lastDay}
+          maximumDay={today}
+          onChange={(day) => onChange({ lastDay: day })}
         />
       )}
       {isArchived && (

@@ -5,7 +5,7 @@ import { findLastDoseDay } from 'domain/statistics/insights';
 import { RANGE_OPTIONS } from 'features/insights/rangeOptions';
 import { useOpenTab } from 'hooks/useOpenTab';
 import { selectToday } from 'store/selectors';
-import { formatDay } from 'utils/timeFormat';
+import { formatFullDate } from 'utils/timeFormat';
 
 /** The state of a range without doses. Its action leads to the last dose, if there is one. */
 export function EmptyRange({ medication, dayCount, onChangeDayCount }) {
@@ -35,7 +35,7 @@ export function EmptyRange({ medication, dayCount, onChangeDayCount }) {
       icon="calendar-day"
       color={color}
       title={`No doses in the last ${dayCount} days`}
-      message={`The last one was on ${formatDay(lastDoseDay, 'MMM D, YYYY')}.`}
+      message={`The last one was on ${formatFullDate(lastDoseDay)}.`}
       action={action}
     />
   );

@@ -1,3 +1,4 @@
+import { DayField } from 'components/DayField';
 import { FormNumberField, useFormField } from 'components/form';
 import { Card, ChipGroup, DateTimeField, Field, Section } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
@@ -80,14 +81,13 @@ function DateField({ control, label, now }) {
   const { value, onChange, error, containerRef } = useFormField({ control, name: 'date' });
   const day = parseIsoDate(value);
   return (
-    <DateTimeField
-      mode="date"
+    <DayField
       label={label}
       valueText={formatRelativeDay(day, now)}
-      time={getDayStartTime(day)}
+      day={day}
       error={error}
       containerRef={containerRef}
-      onChange={(time) => onChange(toIsoDate(getLocalDay(time)))}
+      onChange={(pickedDay) => onChange(toIsoDate(pickedDay))}
     />
   );
 }

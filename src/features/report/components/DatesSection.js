@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
+import { DayField } from 'components/DayField';
 import { useFormField } from 'components/form';
-import { Card, ChipGroup, DateTimeField, Section } from 'components/ui';
+import { Card, ChipGroup, Section } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
-import { formatFullDate, formatRange } from 'domain/report/reportText';
+import { formatRange } from 'domain/report/reportText';
 import { createRange } from 'domain/statistics/datedDoses';
 import { DEFAULT_DAY_COUNT } from 'features/report/useReportForm';
 import { selectToday } from 'store/selectors';
-import { getDayStartTime, getLocalDay } from 'utils/time';
+import { formatFullDate } from 'utils/timeFormat';
 
 /** value is the number of days up to today, or null for dates that the user picks. */
 const PRESET_OPTIONS = [
@@ -37,26 +38,29 @@ export function DatesSection({ control, range, onChange }) {
       <ChipGroup label="Dates" options={PRESET_OPTIONS} value={dayCount} onChange={selectPreset} />
       {isCustom && (
         <Card>
-          <DayField label="From" field={firstDayField} onChange={(firstDay) => onChange({ ...range, firstDay })} />
-          <DayField label="To" field={lastDayField} onChange={(lastDay) => onChange({ ...range, lastDay })} />
+          <RangeBoundField
+            label="From"
+            field={firstDayField}
+            onChange={(firstDay) => onChange({ ...range, firstDay })}
+          />
+          <RangeBoundField label="To" field={lastDayField} onChange={(lastDay) => onChange({ ...range, lastDay })} />
         </Card>
       )}
     </Section>
   );
 }
 
-function DayField({ label, field: { value: day, error, containerRef }, onChange }) {
+function RangeBoundField({ label, field: { value: day, error, containerRef }, onChange }) {
   const today = useAppStore(selectToday);
   return (
-    <DateTimeField
-      mode="date"
+    <DayField
       label={label}
       valueText={formatFullDate(day)}
-      time={getDayStartTime(day)}
-      maximumTime={getDayStartTime(today + 1) - 1}
+      day={day}
+      maximumDay={today}
       error={error}
       containerRef={containerRef}
-      onChange={(time) => onChange(getLocalDay(time))}
+      onChange={onChange}
     />
   );
 }
