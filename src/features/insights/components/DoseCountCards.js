@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
+import { EmptyCard } from 'components/EmptyCard';
 import { Card, CardHeader, Meter, Text } from 'components/ui';
 import { RELIEF_LABELS } from 'domain/doseText';
 import { truncateIndications } from 'domain/statistics/patterns';
@@ -27,14 +28,7 @@ function DoseCountCard({ title, rows, emptyText, totalDoseCount, color }) {
   const countedDoseCount = sumBy(rows, 'doseCount');
 
   if (rows.length === 0) {
-    return (
-      <Card gap="xs">
-        <CardHeader title={title} />
-        <Text variant="secondary" color="onSurfaceVariant">
-          {emptyText}
-        </Text>
-      </Card>
-    );
+    return <EmptyCard title={title} message={emptyText} />;
   }
   return (
     <Card>

@@ -1,4 +1,5 @@
-import { Button, Card, CardHeader, Text } from 'components/ui';
+import { EmptyCard } from 'components/EmptyCard';
+import { Button } from 'components/ui';
 import { DailyTotalsCard } from 'features/insights/components/DailyTotalsCard';
 import { useInsights } from 'features/insights/useInsights';
 import { useOpenTab } from 'hooks/useOpenTab';
@@ -14,14 +15,7 @@ export function RecentUsageCard({ medication }) {
   const action = <Button variant="text" label="Insights" onPress={() => openTab('Insights', { medicationId })} />;
 
   if (totals.doseCount === 0) {
-    return (
-      <Card gap="xs">
-        <CardHeader title={TITLE}>{action}</CardHeader>
-        <Text variant="secondary" color="onSurfaceVariant">
-          No doses to chart.
-        </Text>
-      </Card>
-    );
+    return <EmptyCard title={TITLE} message="No doses to chart." action={action} />;
   }
   return (
     <DailyTotalsCard title={TITLE} totals={totals} medication={medication} plotHeight={PLOT_HEIGHT} action={action} />

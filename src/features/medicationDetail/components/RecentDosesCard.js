@@ -1,7 +1,8 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, CardHeader, Divider, ListRow, Text } from 'components/ui';
+import { EmptyCard } from 'components/EmptyCard';
+import { Button, Card, CardHeader, Divider, ListRow } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
 import { formatDoseDayAndTime } from 'domain/doseText';
 import { listLatestEvents } from 'domain/eventSeries';
@@ -20,14 +21,7 @@ export function RecentDosesCard({ medication, onEditDose }) {
   const doses = listLatestEvents(doseEvents, 'medicationId', medication.id, RECENT_DOSE_COUNT);
 
   if (doses.length === 0) {
-    return (
-      <Card gap="xs">
-        <CardHeader title="Recent doses" />
-        <Text variant="secondary" color="onSurfaceVariant">
-          Doses you log appear here.
-        </Text>
-      </Card>
-    );
+    return <EmptyCard title="Recent doses" message="Doses you log appear here." />;
   }
   return (
     <Card gap="none" style={styles.card}>
