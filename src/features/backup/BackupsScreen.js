@@ -4,7 +4,7 @@ import { MAX_BACKUP_COUNTS } from 'domain/backup/backupFiles';
 import { BACKUP_KINDS, formatDayAndTime, formatFileSize } from 'features/backup/backupText';
 import { BackupSheet } from 'features/backup/components/BackupSheet';
 import { useBackupListing } from 'features/backup/useBackupListing';
-import { usePickImportFile } from 'features/backup/useFileActions';
+import { usePickImportFile } from 'features/backup/usePickImportFile';
 import { useModal } from 'hooks/useModal';
 import { selectNow, selectPreferences } from 'store/selectors';
 

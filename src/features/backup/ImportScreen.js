@@ -5,7 +5,7 @@ import { useReloadBlocker } from 'contexts/ReloadContext';
 import { UnsupportedFileError } from 'domain/backup/UnsupportedFileError';
 import { getErrorMessage } from 'domain/errors';
 import { ImportPreview } from 'features/backup/components/ImportPreview';
-import { usePickImportFile } from 'features/backup/useFileActions';
+import { usePickImportFile } from 'features/backup/usePickImportFile';
 import { usePreparedImport } from 'features/backup/usePreparedImport';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 

@@ -1,4 +1,4 @@
-import { Button, Card, CardHeader, EmptyState, IconButton, StackScreen, Text } from 'components/ui';
+import { Button, EmptyState, IconButton, StackScreen } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
 import { getDisplayName } from 'domain/records';
 import { LogButton } from 'features/doses/components/LogButton';
@@ -6,6 +6,7 @@ import { DoseEditorSheet } from 'features/doses/DoseEditorSheet';
 import { LogSheet } from 'features/doses/LogSheet';
 import { RecentUsageCard } from 'features/insights/components/RecentUsageCard';
 import { AdjustStockSheet } from 'features/medicationDetail/components/AdjustStockSheet';
+import { DetailsCard } from 'features/medicationDetail/components/DetailsCard';
 import { LimitsCard } from 'features/medicationDetail/components/LimitsCard';
 import { RecentDosesCard } from 'features/medicationDetail/components/RecentDosesCard';
 import { StatusCard } from 'features/medicationDetail/components/StatusCard';
@@ -69,28 +70,11 @@ function MedicationDetail({ medication, navigation }) {
         <StockCard medication={medication} onAdjust={() => stockSheet.open()} />
         <RecentDosesCard medication={medication} onEditDose={doseEditor.open} />
         <LimitsCard medication={medication} />
-        <ProductCard medication={medication} />
+        <DetailsCard medication={medication} />
       </StackScreen>
       <LogSheet modal={logSheet} />
       <DoseEditorSheet modal={doseEditor} />
       <AdjustStockSheet modal={stockSheet} medication={medication} />
     </>
-  );
-}
-
-function ProductCard({ medication }) {
-  const { clinicalName, strength, form, conceptId, notes } = medication;
-  const details = [strength, form, conceptId && `RxNorm ${conceptId}`].filter(Boolean).join(' · ');
-  return (
-    <Card gap="xs">
-      <CardHeader title="Details" />
-      <Text weight="semibold">{clinicalName}</Text>
-      {details !== '' && (
-        <Text variant="secondary" color="onSurfaceVariant">
-          {details}
-        </Text>
-      )}
-      {Boolean(notes) && <Text variant="secondary">{notes}</Text>}
-    </Card>
   );
 }

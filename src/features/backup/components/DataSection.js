@@ -5,7 +5,8 @@ import { ListCard, ListRow, Section, SwitchRow } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
 import { useTheme } from 'contexts/ThemeContext';
 import { describeBackups, describeLastExport } from 'features/backup/backupText';
-import { useExport, usePickImportFile } from 'features/backup/useFileActions';
+import { useExport } from 'features/backup/useExport';
+import { usePickImportFile } from 'features/backup/usePickImportFile';
 import { useUpdatePreferences } from 'hooks/useUpdatePreferences';
 import { selectPreferences, selectToday } from 'store/selectors';
 

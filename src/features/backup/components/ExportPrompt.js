@@ -1,7 +1,7 @@
 import { Banner } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
 import { shouldPromptExport } from 'domain/backup/exportPrompt';
-import { useExport } from 'features/backup/useFileActions';
+import { useExport } from 'features/backup/useExport';
 import { useRunAction } from 'hooks/useRunAction';
 
 export function ExportPrompt() {
