@@ -132,7 +132,7 @@ export const reminderSchema = z.object({
   updatedAt: updatedAtSchema,
 });
 
-export const limitGroupMemberSchema = z.object({
+const limitGroupMemberSchema = z.object({
   medicationId: idSchema,
   amountPerUnit: allowUnset(positiveQuantitySchema),
 });

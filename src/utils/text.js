@@ -12,8 +12,8 @@ export function isSingular(count) {
 }
 
 /** Returns "a", "a and b" or "a, b and c". */
-export function formatList(items, conjunction = 'and') {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+export function formatList(items) {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
 /** Returns text in a form for comparison that ignores case, accents, apostrophe style and repeated whitespace. */

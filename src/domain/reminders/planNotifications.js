@@ -9,7 +9,7 @@ import { LAST_OCCURRENCE_SUBTITLE } from 'domain/reminders/notificationText';
 import { listOccurrenceTimes, MAX_DELIVERY_DELAY_MS, toTimeOfDay, WEEKDAY_COUNT } from 'domain/reminders/schedule';
 
 /** iOS discards pending notifications beyond 64. */
-export const MAX_PENDING_COUNT = 50;
+const MAX_PENDING_COUNT = 50;
 /** Exceeds the budget even without one overdue occurrence, so that an endless series always counts as truncated. */
 const MAX_CANDIDATE_COUNT = MAX_PENDING_COUNT + 2;
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useAppStore, useDeviceSetting } from 'contexts/AppContext';
 import { selectPreferences } from 'store/selectors';
 
-/** Leaves the JS thread to the first screen and a first log. */
+/** The backup runs on the JS thread, so it is delayed to let the first screen render and a first dose commit. */
 export const DAILY_BACKUP_DELAY_MS = 3000;
 
 /** Saves the daily backup shortly after launch, and after each return to the foreground. */

@@ -47,12 +47,12 @@ export function createCompanionSlice(context) {
     }
   }
 
-  const runEffect = addEffect(({ trigger }) =>
+  const startEffect = addEffect(({ trigger }) =>
     enqueueTask(() =>
       trigger === 'commit' ? publishChanges() : processInbox({ discardsEntries: trigger === 'erase' }),
     ),
   );
-  const requestInboxDrain = () => runEffect('inbox');
+  const requestInboxDrain = () => startEffect('inbox');
   services.companion.onInboxChange(requestInboxDrain);
 
   return {

@@ -17,7 +17,7 @@ export function CardSegment({ isFirst, isLast, children }) {
   );
 }
 
-/** children stand under details. Large text drops leading, to leave the width to the text. */
+/** children are rendered below details. Large text drops leading, to leave the width to the text. */
 export function EventSummary({ leading, name, timeText, details, children }) {
   const { isStacked } = useTheme();
   const styles = useStyles(createStyles);
