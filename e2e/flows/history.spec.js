@@ -1,18 +1,19 @@
+import { fillField, openTab, pressButton } from '../controls';
 import { dragLeft } from '../dragLeft';
 import { expect, test } from '../fixtures';
 
 test.beforeEach(async ({ page, openApp }) => {
   await openApp();
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
 });
 
 test('finds a dose by its note and edits it', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Search names and notes' }).pressSequentially('TOAST');
   await expect(page.getByRole('heading', { name: 'Today, 1 match' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Ibuprofen, 4:10 AM' }).click();
-  await page.getByRole('textbox', { name: 'Amount' }).fill('1');
-  await page.getByRole('button', { name: 'Save 1 tablet' }).click();
+  await pressButton(page, 'Ibuprofen, 4:10 AM');
+  await fillField(page, 'Amount', '1');
+  await pressButton(page, 'Save 1 tablet');
 
   await expect(page.getByRole('button', { name: 'Ibuprofen, 4:10 AM, 1 tablet' })).toBeVisible();
 });
@@ -24,7 +25,7 @@ test('deletes a dose with a swipe and restores it with Undo', async ({ page }) =
   await page.mouse.up();
   await expect(page.getByRole('heading', { name: 'Today, 2 doses' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
   await expect(row).toBeInViewport({ ratio: 0.99 });
 });
 

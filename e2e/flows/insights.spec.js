@@ -1,28 +1,29 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { chooseOption, openTab, pressButton } from '../controls';
 import { expect, test } from '../fixtures';
 
 const REPORT_PATH = path.join(__dirname, '../output/report.pdf');
 
 test.beforeEach(async ({ page, openApp }) => {
   await openApp();
-  await page.getByRole('tab', { name: 'Insights' }).click();
+  await openTab(page, 'Insights');
 });
 
 test('a tap on the last bar shows the total of today and leads to History', async ({ page }) => {
-  await page.getByRole('radio', { name: 'Ibuprofen' }).click();
+  await chooseOption(page, 'Ibuprofen');
   const chart = page.getByRole('slider', { name: 'Daily totals' });
   const { width, height } = await chart.boundingBox();
 
   await chart.click({ position: { x: width - 2, y: height / 2 } });
-  await page.getByRole('button', { name: 'Today, 4 tablets in 2 doses' }).click();
+  await pressButton(page, 'Today, 4 tablets in 2 doses');
 
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
 });
 
 test('a tap on the heatmap scrolls the value of that day into view', async ({ page }) => {
-  await page.getByRole('radio', { name: '90 days' }).click();
+  await chooseOption(page, '90 days');
   const { x, y, width } = await page.getByRole('slider', { name: 'Doses a day' }).boundingBox();
 
   await page.mouse.click(x + width / 2, y + 30);
@@ -31,10 +32,10 @@ test('a tap on the heatmap scrolls the value of that day into view', async ({ pa
 });
 
 test('the report of 90 days prints, to e2e/output/report.pdf', async ({ page }) => {
-  await page.getByRole('button', { name: 'Report for your doctor' }).click();
+  await pressButton(page, 'Report for your doctor');
   await page.getByRole('switch', { name: 'Include notes' }).click();
   const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await pressButton(page, 'Share PDF');
   const download = await downloadEvent;
 
   const reportPage = await page.context().newPage();

@@ -1,9 +1,10 @@
+import { openTab, pressButton } from '../controls';
 import { expect, test } from '../fixtures';
 
 test('logs a dose with a command, and counts it in today’s total', async ({ page, openApp }) => {
   await openApp();
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Voice and watch' }).click();
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Voice and watch');
   const field = page.getByRole('textbox', { name: 'Command' });
 
   await field.fill('Log half a tablet of cetirizine');

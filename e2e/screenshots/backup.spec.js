@@ -1,12 +1,14 @@
 import range from 'lodash/range';
 
 import { formatBackupFileName } from 'domain/backup/backupFiles';
+import { MANIFEST_KEY } from 'store/persistence/manifest';
 import { buildExportText } from 'test/backupHelpers';
 import { createSequentialId, getTimestampHoursAgo, NOW } from 'test/builders';
 import medTimerBackup from 'test/fixtures/medTimerBackup.json';
 
 import { createDemoCollections } from '../../dev/demoData';
 import { chooseImportFile } from '../chooseImportFile';
+import { openTab, pressButton } from '../controls';
 import { test } from '../fixtures';
 
 const collections = createDemoCollections(NOW);
@@ -27,8 +29,6 @@ const BACKUP_FILES = [
   buildBackupFile('daily', 920, true),
 ];
 
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
-
 function writeBackups(page) {
   return page.evaluate(async (backupFiles) => {
     const { services, store } = globalThis.sincedose;
@@ -48,33 +48,33 @@ function failFileCall(page, failingCallName) {
 test('backups and restore', async ({ page, openApp, capture }) => {
   await openApp({ collections });
   await writeBackups(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, /^Backups/);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Backups/);
   await capture('backups');
-  await clickButton(page, /^Today/);
+  await pressButton(page, /^Today/);
   await capture('backup-actions');
-  await clickButton(page, 'Delete');
+  await pressButton(page, 'Delete');
   await capture('backup-delete');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, /^Today/);
-  await clickButton(page, /^Restore/);
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /^Today/);
+  await pressButton(page, /^Restore/);
   await capture('restore-preview');
   await failFileCall(page, 'writeBackup');
-  await clickButton(page, 'Replace and remove 2 doses');
+  await pressButton(page, 'Replace and remove 2 doses');
   await capture('restore-failed');
   await failFileCall(page, null);
-  await clickButton(page, 'Replace and remove 2 doses');
+  await pressButton(page, 'Replace and remove 2 doses');
   await capture('restore-complete');
 });
 
 test('no backups', async ({ page, openApp, capture }) => {
   await openApp({ collections: {} });
   await failFileCall(page, 'listBackups');
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, /^Backups/);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Backups/);
   await capture('backups-failed');
   await failFileCall(page, null);
-  await clickButton(page, 'Try again');
+  await pressButton(page, 'Try again');
   await capture('backups-empty');
 });
 
@@ -82,10 +82,10 @@ test('import', async ({ page, openApp, capture }) => {
   await openApp({ collections });
   await chooseImportFile(page, JSON.stringify(medTimerBackup));
   await capture('import-preview');
-  await clickButton(page, /^Back$/);
+  await pressButton(page, /^Back$/);
   await chooseImportFile(page, '{"app":');
   await capture('import-unsupported');
-  await clickButton(page, /^Back$/);
+  await pressButton(page, /^Back$/);
   await page.evaluate(() => {
     globalThis.sincedose.services.files.readPickedFile = () => new Promise(() => {});
   });
@@ -98,17 +98,17 @@ test('export prompt and erase', async ({ page, openApp, capture }) => {
   const doseEvents = collections.doseEvents.filter((dose) => dose.medicationId === medication.id);
   await openApp({ collections: { medications: [medication], doseEvents } });
   await capture('export-prompt');
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, 'Erase all data');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Erase all data');
   await capture('erase');
 });
 
 test('recovery', async ({ page, openApp, capture }) => {
-  await openApp({ storageEntries: [['sincedose:manifest', 'damaged']] });
+  await openApp({ storageEntries: [[MANIFEST_KEY, 'damaged']] });
   await writeBackups(page);
   await capture('recovery');
-  await clickButton(page, 'Try again');
+  await pressButton(page, 'Try again');
   await capture('recovery-retry-failed');
-  await clickButton(page, /^Start empty/);
+  await pressButton(page, /^Start empty/);
   await capture('recovery-start-empty');
 });

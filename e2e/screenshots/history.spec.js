@@ -1,23 +1,22 @@
 import { buildDose, buildMedication, buildStockEvent } from 'test/builders';
 import { PICKER_LABEL } from 'test/fakes/FakeDateTimePicker';
 
+import { chooseOption, openTab, pressButton } from '../controls';
 import { dragLeft } from '../dragLeft';
 import { test } from '../fixtures';
 
-const openHistory = (page) => page.getByRole('tab', { name: 'History' }).click();
-
 test('list and swipe', async ({ page, openApp, capture }) => {
   await openApp();
-  await openHistory(page);
+  await openTab(page, 'History');
   await capture('history');
-  await openHistory(page);
+  await openTab(page, 'History');
   await dragLeft(page, page.getByRole('button', { name: 'Ibuprofen, 11:00 AM' }), 170);
   await capture('history-swipe');
 });
 
 test('search', async ({ page, openApp, capture }) => {
   await openApp();
-  await openHistory(page);
+  await openTab(page, 'History');
   await page.getByRole('textbox').fill('toothache');
   await capture('history-no-matches');
   await page.getByRole('textbox').fill('sore');
@@ -26,14 +25,14 @@ test('search', async ({ page, openApp, capture }) => {
 
 test('one medication from a date', async ({ page, openApp, capture }) => {
   await openApp();
-  await openHistory(page);
-  await page.getByRole('radio', { name: 'Ibuprofen' }).click();
-  await page.getByRole('button', { name: 'Go to a date' }).click();
-  await page.getByRole('button', { name: 'Latest date shown' }).click();
+  await openTab(page, 'History');
+  await chooseOption(page, 'Ibuprofen');
+  await pressButton(page, 'Go to a date');
+  await pressButton(page, 'Latest date shown');
   await page.getByLabel(PICKER_LABEL).fill('2025-01-01');
   await capture('history-date-empty');
   await page.getByLabel(PICKER_LABEL).fill('2026-12-20');
-  await page.getByRole('button', { name: 'Latest date shown' }).click();
+  await pressButton(page, 'Latest date shown');
   await capture('history-date');
 });
 
@@ -54,16 +53,16 @@ test('crossed limits, travel, a long name and the archive', async ({ page, openA
   ];
   const stockEvents = [buildStockEvent(medication, { hoursAgo: 30, reason: 'adjust', countedStock: 24 })];
   await openApp({ collections: { medications: [unused, medication, archived], doseEvents, stockEvents } });
-  await openHistory(page);
+  await openTab(page, 'History');
   await capture('history-marks');
-  await page.getByRole('radio', { name: 'Allergy' }).click();
+  await chooseOption(page, 'Allergy');
   await capture('history-no-doses');
-  await page.getByRole('radio', { name: 'Naproxen' }).click();
+  await chooseOption(page, 'Naproxen');
   await capture('history-archived');
 });
 
 test('no history', async ({ page, openApp, capture }) => {
   await openApp({ collections: { medications: [buildMedication()] } });
-  await openHistory(page);
+  await openTab(page, 'History');
   await capture('history-empty');
 });

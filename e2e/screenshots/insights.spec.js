@@ -1,13 +1,11 @@
 import { buildDose, buildMedication } from 'test/builders';
 
+import { chooseOption, openTab } from '../controls';
 import { test } from '../fixtures';
-
-const openInsights = (page) => page.getByRole('tab', { name: 'Insights' }).click();
-const chooseOption = (page, name) => page.getByRole('radio', { name }).click();
 
 test('Insights', async ({ page, openApp, capture }) => {
   await openApp();
-  await openInsights(page);
+  await openTab(page, 'Insights');
   await chooseOption(page, 'Ibuprofen');
   await capture('insights');
   await chooseOption(page, '7 days');
@@ -24,7 +22,7 @@ test('Insights', async ({ page, openApp, capture }) => {
 
 test('Insights without doses', async ({ page, openApp, capture }) => {
   await openApp({ collections: {} });
-  await openInsights(page);
+  await openTab(page, 'Insights');
   await capture('insights-empty');
 });
 
@@ -38,7 +36,7 @@ test('Insights of few doses', async ({ page, openApp, capture }) => {
     buildDose(archived, { hoursAgo: 200, amount: 1250, unit: 'mg' }),
   ];
   await openApp({ collections: { medications: [mixed, archived, unused], doseEvents } });
-  await openInsights(page);
+  await openTab(page, 'Insights');
   await chooseOption(page, 'Ibuprofen');
   await capture('insights-mixed-units');
   await chooseOption(page, 'Naproxen');

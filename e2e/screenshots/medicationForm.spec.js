@@ -1,10 +1,8 @@
 import { buildMedication } from 'test/builders';
 import { buildSharedLimit } from 'test/buildSharedLimit';
 
+import { chooseOption, fillField, pressButton } from '../controls';
 import { test } from '../fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
 
 async function openEditForm(page, cardName) {
   await pressButton(page, cardName);
@@ -70,7 +68,7 @@ test('changing the unit', async ({ page, openApp, capture }) => {
   await openApp(buildSharedLimit({ dailyMax: 6, maxDaysPer30Days: 14, stock: 18 }));
   await openEditForm(page, /^Extra\./);
   await pressButton(page, 'Unit');
-  await page.getByRole('radio', { name: 'suppositories' }).click();
+  await chooseOption(page, 'suppositories');
   await capture('medication-form-unit-change');
 });
 

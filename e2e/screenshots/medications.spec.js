@@ -1,11 +1,10 @@
 import { buildDose, buildMedication } from 'test/builders';
 
+import { fillField, pressButton } from '../controls';
 import { test } from '../fixtures';
 
 const LONGEST_NAME =
   'acetaminophen 325 MG / dextromethorphan hydrobromide 10 MG / phenylephrine hydrochloride 5 MG Extended Release Capsule';
-
-const pressButton = (page, name, options) => page.getByRole('button', { name }).click(options);
 
 test('first run', async ({ page, openApp, capture }) => {
   await openApp({ collections: { preferences: { disclaimerAcceptedAt: null } } });
@@ -37,11 +36,11 @@ test('Log sheet', async ({ page, openApp, capture }) => {
 test('Log sheet errors', async ({ page, openApp, capture }) => {
   await openApp();
   await pressButton(page, 'Log Inhaler');
-  await page.getByRole('textbox', { name: 'Amount' }).fill('1,000');
+  await fillField(page, 'Amount', '1,000');
   await pressButton(page, 'Save');
   await capture('log-sheet-invalid');
-  await page.getByRole('textbox', { name: 'Amount' }).fill('1');
-  await page.getByRole('textbox', { name: 'Note' }).fill('Before the run');
+  await fillField(page, 'Amount', '1');
+  await fillField(page, 'Note', 'Before the run');
   await page.evaluate(() => globalThis.sincedose.services.storage.failWhen(() => true));
   await pressButton(page, 'Save 1 puff');
   await capture('log-sheet-failed');

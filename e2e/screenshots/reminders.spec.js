@@ -1,10 +1,8 @@
 import { buildMedication, buildReminder } from 'test/builders';
+import { PICKER_LABEL } from 'test/fakes/FakeDateTimePicker';
 
+import { chooseOption, openTab, pressButton } from '../controls';
 import { test } from '../fixtures';
-
-const pressControl = (page, role, name) => page.getByRole(role, { name }).click();
-const pressButton = (page, name) => pressControl(page, 'button', name);
-const openRemindersTab = (page) => pressControl(page, 'tab', 'Reminders');
 
 function setPermission(page, permission) {
   return page.evaluate((changes) => {
@@ -22,7 +20,7 @@ test('reminder list and banners', async ({ page, openApp, capture }) => {
   }
 
   await openApp();
-  await openRemindersTab(page);
+  await openTab(page, 'Reminders');
   await capture('reminders');
   await captureBanner('reminders-inexact', { allowsExactAlarms: false });
   await captureBanner('reminders-denied', { status: 'denied' });
@@ -34,7 +32,7 @@ test('reminder list and banners', async ({ page, openApp, capture }) => {
 
 test('no reminders', async ({ page, openApp, capture }) => {
   await openApp({ collections: {} });
-  await openRemindersTab(page);
+  await openTab(page, 'Reminders');
   await capture('reminders-empty');
 });
 
@@ -49,21 +47,21 @@ test('unusual reminders', async ({ page, openApp, capture }) => {
     buildReminder(null, { kind: 'weekly', time: '22:15' }),
   ];
   await openApp({ collections: { medications: [medication], reminders } });
-  await openRemindersTab(page);
+  await openTab(page, 'Reminders');
   await capture('reminders-unusual');
 });
 
 test('new reminder', async ({ page, openApp, capture }) => {
   await openApp();
-  await openRemindersTab(page);
+  await openTab(page, 'Reminders');
   await pressButton(page, 'Add reminder');
   await capture('reminder-form');
-  await pressControl(page, 'radio', 'Migraine');
-  await pressControl(page, 'radio', 'Custom');
+  await chooseOption(page, 'Migraine');
+  await chooseOption(page, 'Custom');
   await capture('reminder-form-custom');
-  await pressControl(page, 'radio', 'Once');
+  await chooseOption(page, 'Once');
   await pressButton(page, 'Time');
-  await page.getByLabel('Date and time picker').fill('08:00');
+  await page.getByLabel(PICKER_LABEL).fill('08:00');
   await pressButton(page, 'Time');
   await pressButton(page, 'Save');
   await capture('reminder-form-invalid');
@@ -71,7 +69,7 @@ test('new reminder', async ({ page, openApp, capture }) => {
 
 test('existing reminder', async ({ page, openApp, capture }) => {
   await openApp();
-  await openRemindersTab(page);
+  await openTab(page, 'Reminders');
   await pressButton(page, '6:45 AM');
   await capture('reminder-form-weekly');
   await pressButton(page, 'Delete reminder');

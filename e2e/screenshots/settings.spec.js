@@ -1,10 +1,11 @@
+import { openTab, pressButton } from '../controls';
 import { test } from '../fixtures';
 
 test('settings and font', async ({ page, openApp, capture }) => {
   await openApp();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await capture('settings');
-  await page.getByRole('button', { name: /^Font/ }).click();
+  await pressButton(page, /^Font/);
   await capture('font');
 });
 

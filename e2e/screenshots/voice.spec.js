@@ -2,17 +2,18 @@ import { buildMedication, NOW } from 'test/builders';
 import { buildInboxEntry } from 'test/companionFixtures';
 
 import { createDemoCollections } from '../../dev/demoData';
+import { fillField, openTab, pressButton } from '../controls';
 import { test } from '../fixtures';
 
 async function openVoiceScreen(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Voice and watch' }).click();
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Voice and watch');
 }
 
 async function runCommand(page, text) {
   await page.getByText('Say it or type it').scrollIntoViewIfNeeded();
-  await page.getByRole('textbox', { name: 'Command' }).fill(text);
-  await page.getByRole('button', { name: 'Run command' }).click();
+  await fillField(page, 'Command', text);
+  await pressButton(page, 'Run command');
 }
 
 function addInboxEntry(page, entry) {
@@ -27,7 +28,7 @@ test('voice and watch', async ({ page, openApp, capture }) => {
   await capture('voice-error');
   await runCommand(page, 'Log 400 ibuprofen');
   await capture('voice-confirm');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressButton(page, 'Cancel');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await runCommand(page, 'Log two ibuprofen');
   await capture('voice-logged');
@@ -51,7 +52,7 @@ test('deep links', async ({ page, openApp, capture }) => {
   for (const [name, path] of Object.entries(pathsByName)) {
     await page.evaluate((url) => globalThis.sincedose.services.deepLinks.openUrl(url), `sincedose://${path}`);
     await capture(`voice-link-${name}`);
-    await page.getByRole('button', { name: /^(Done|Cancel)$/ }).click();
+    await pressButton(page, /^(Done|Cancel)$/);
     await page.getByRole('dialog').waitFor({ state: 'detached' });
   }
 });
@@ -62,7 +63,7 @@ test('inbox notices', async ({ page, openApp, capture }) => {
   await openApp({ collections });
   await addInboxEntry(page, buildInboxEntry(ibuprofen, { hoursAgo: 1 }));
   await capture('inbox-limit');
-  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await pressButton(page, 'Dismiss');
   await addInboxEntry(page, buildInboxEntry(buildMedication(), { source: 'voice' }));
   await addInboxEntry(page, buildInboxEntry(ibuprofen, { amount: 0 }));
   await page.evaluate(() => globalThis.sincedose.services.storage.failWhen(({ type }) => type === 'write'));
