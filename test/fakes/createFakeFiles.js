@@ -4,12 +4,9 @@ function countBytes(text) {
   return new TextEncoder().encode(text).length;
 }
 
-/**
- * Creates an in-memory backup directory, temporary directory, file picker and share sheet.
- * initialBackups is a list of [fileName, text].
- */
-export function createFakeFiles(initialBackups = []) {
-  const backupTexts = new Map(initialBackups);
+/** Creates an in-memory backup directory, temporary directory, file picker and share sheet. */
+export function createFakeFiles() {
+  const backupTexts = new Map();
   const temporaryFileNames = new Set();
   const pickedTextsByUri = new Map();
   const sharedFiles = [];

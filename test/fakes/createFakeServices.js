@@ -3,15 +3,14 @@ import { createFakeAuthentication } from 'test/fakes/createFakeAuthentication';
 import { createFakeCompanion } from 'test/fakes/createFakeCompanion';
 import { createFakeDeepLinks } from 'test/fakes/createFakeDeepLinks';
 import { createFakeDevice } from 'test/fakes/createFakeDevice';
+import { createFakeDrugSearch } from 'test/fakes/createFakeDrugSearch';
 import { createFakeFiles } from 'test/fakes/createFakeFiles';
 import { createFakeHaptics } from 'test/fakes/createFakeHaptics';
 import { createFakeNotificationScheduler } from 'test/fakes/createFakeNotificationScheduler';
 import { createFakePrinter } from 'test/fakes/createFakePrinter';
 import { createFakeStorage } from 'test/fakes/createFakeStorage';
+import { createFakeTipStore } from 'test/fakes/createFakeTipStore';
 import { FakeDateTimePicker } from 'test/fakes/FakeDateTimePicker';
-
-import { createFakeDrugSearch } from '../../dev/fakes/createFakeDrugSearch';
-import { createFakeTipStore } from '../../dev/fakes/createFakeTipStore';
 
 export function createFakeServices(overrides = {}) {
   return {
