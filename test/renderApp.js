@@ -11,8 +11,11 @@ import { createFakeServices } from 'test/fakes/createFakeServices';
 import { PICKER_LABEL } from 'test/fakes/FakeDateTimePicker';
 import { toTimestamp } from 'utils/time';
 
-/** Longer than a sheet's animation, the search debounce and the double-tap timeout. */
-const SETTLE_DURATION_MS = 700;
+/**
+ * React renders between the steps: pending promises, then the animations that they start, then the delay after a modal
+ * has closed. Their sum is longer than the search debounce and the double-tap timeout.
+ */
+const SETTLE_STEPS_MS = [0, 550, 150];
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
@@ -38,10 +41,10 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Lets pending promises render, then lets the animations that they start finish. */
 export async function settleApp() {
-  await advanceTime(0);
-  await advanceTime(SETTLE_DURATION_MS);
+  for (const durationMs of SETTLE_STEPS_MS) {
+    await advanceTime(durationMs);
+  }
 }
 
 export async function pressControl(role, name) {
