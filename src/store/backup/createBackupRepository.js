@@ -20,7 +20,7 @@ export function createBackupRepository({ services, log, setState }) {
   const queue = createTaskQueue();
 
   async function refreshBackups() {
-    const backups = parseBackupFiles(await services.files.listBackups());
+    const backups = moveFutureBackupsLast(parseBackupFiles(await services.files.listBackups()), Date.now());
     setState({ backups });
     return backups;
   }
@@ -51,7 +51,7 @@ export function createBackupRepository({ services, log, setState }) {
       return;
     }
     const now = Date.now();
-    const earlierBackups = moveFutureBackupsLast(await refreshBackups(), now);
+    const earlierBackups = await refreshBackups();
     const text = await serializeExport(data, now, createTimeSlicer());
     if (await matchesLatestBackup(earlierBackups, kind, text)) {
       return;
