@@ -21,7 +21,7 @@ import {
 import { UNITS } from 'domain/units';
 import { toTimestamp } from 'utils/time';
 
-const EPOCH_TIMESTAMP = toTimestamp(0);
+export const EPOCH_TIMESTAMP = toTimestamp(0);
 
 function allowUnset(schema) {
   return schema.nullable().default(null);

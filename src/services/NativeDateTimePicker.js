@@ -6,11 +6,10 @@ import { Platform } from 'react-native';
  * Picks a time while it is mounted: an inline wheel on iOS, and dialogs on Android, which call onClose when done.
  * mode is 'date', 'time' or 'datetime'. All times are epoch milliseconds.
  */
-export function NativeDateTimePicker({ time, minimumTime, maximumTime, onChange, ...props }) {
+export function NativeDateTimePicker({ time, maximumTime, onChange, ...props }) {
   const Picker = Platform.OS === 'android' ? AndroidDialogs : IosWheel;
   const dateProps = {
     value: new Date(time),
-    minimumDate: minimumTime && new Date(minimumTime),
     maximumDate: maximumTime && new Date(maximumTime),
   };
   return <Picker dateProps={dateProps} onPick={(date) => onChange(date.getTime())} {...props} />;

@@ -7,10 +7,10 @@ import { useTheme } from 'contexts/ThemeContext';
 
 /**
  * A SelectField that opens the platform's picker. mode is 'date', 'time' or 'datetime'.
- * time, minimumTime, maximumTime and the argument of onChange are epoch milliseconds.
- * Android ignores the bounds for a time of day, so the caller validates the result.
+ * time, maximumTime and the argument of onChange are epoch milliseconds.
+ * Android ignores maximumTime for a time of day, so the caller validates the result.
  */
-export function DateTimeField({ mode, time, minimumTime, maximumTime, onChange, ...fieldProps }) {
+export function DateTimeField({ mode, time, maximumTime, onChange, ...fieldProps }) {
   const { DateTimePicker } = useServices();
   const { uses24HourClock } = useLocale();
   const { isDark } = useTheme();
@@ -32,7 +32,6 @@ export function DateTimeField({ mode, time, minimumTime, maximumTime, onChange, 
         <DateTimePicker
           mode={mode}
           time={time}
-          minimumTime={minimumTime}
           maximumTime={maximumTime}
           uses24HourClock={uses24HourClock}
           isDark={isDark}

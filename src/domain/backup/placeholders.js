@@ -1,9 +1,7 @@
 import { MEDICATION_COLORS, MEDICATION_SYMBOLS } from 'domain/appearance';
-import { medicationSchema } from 'domain/schemas';
-import { toTimestamp } from 'utils/time';
+import { EPOCH_TIMESTAMP, medicationSchema } from 'domain/schemas';
 
 const PLACEHOLDER_NAME = 'Recovered medication';
-const EPOCH_TIMESTAMP = toTimestamp(0);
 
 /** Returns true for a medication from addPlaceholderMedications that the user has not edited. */
 export function isPlaceholder(medication) {

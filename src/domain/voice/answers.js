@@ -12,7 +12,7 @@ export function describeDose({ amount, unit }, medication) {
   return `${formatAmount(amount, unit)} of ${getDisplayName(medication)}`;
 }
 
-/** Appends the state of the limits, since at 3 a.m. today's total can be nothing while a maximum is reached. */
+/** Appends the state of the limits, since after midnight today's total can be 0 while a maximum is reached. */
 function appendStatus(sentence, status, context) {
   return status.hasLimits ? `${sentence} ${explainStatus(status, { ...context, isSpoken: true })}.` : sentence;
 }

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { SCHEMA_VERSION } from 'domain/constants';
 
 export const MANIFEST_KEY = 'sincedose:manifest';
-export const SHARD_KEY_PREFIX = 'sincedose:shard:';
+const SHARD_KEY_PREFIX = 'sincedose:shard:';
 
 /** retainedKeys are shards that could not be read during a recovery. Cleanup never removes them. */
 export const EMPTY_MANIFEST = { schemaVersion: SCHEMA_VERSION, segments: {}, retainedKeys: [] };
