@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 const ANIMATION_TIMEOUT_MS = 700;
-const MAX_PAGE_COUNT = 4;
+const MAX_PAGE_COUNT = 8;
 const MIN_TOUCH_SIZE = 48;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 

@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 
-import { SelectField, Sheet, SheetContent } from 'components/ui';
+import { Button, SelectField, Sheet, SheetContent } from 'components/ui';
 import { UnitPicker } from 'components/UnitPicker';
 import { getPluralUnit } from 'domain/units';
 import { useModal } from 'hooks/useModal';
@@ -25,7 +25,7 @@ export function UnitField({ unit, likelyUnits, onChange }) {
     <>
       <SelectField label="Unit" valueText={getPluralUnit(unit)} onPress={openSheet} />
       <Sheet modal={sheet} label="Choose a unit">
-        <SheetContent title="Choose a unit">
+        <SheetContent title="Choose a unit" footer={<Button variant="outlined" label="Cancel" onPress={sheet.close} />}>
           <UnitPicker unit={unit} likelyUnits={likelyUnits} onChange={pickUnit} />
         </SheetContent>
       </Sheet>

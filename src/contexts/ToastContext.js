@@ -16,7 +16,7 @@ export function ToastProvider({ children }) {
     const isPersistent = tone !== 'success' || isScreenReaderEnabled;
     const toast = { id: uniqueId(), tone, title, message, action, isPersistent };
     // A warning reports a crossed limit, so a later toast does not replace it.
-    setToasts((current) => [...current.filter((item) => item.tone === 'warning'), toast]);
+    setToasts((current) => [toast, ...current.filter((item) => item.tone === 'warning')]);
     // The keyboard would cover the toast.
     Keyboard.dismiss();
     device.announceText([title, message].filter(Boolean).join('. '));

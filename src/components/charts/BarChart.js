@@ -6,6 +6,7 @@ import { AXIS_GAP } from 'components/charts/useBarChartLayout';
 import { useTheme } from 'contexts/ThemeContext';
 import { formatNumber } from 'utils/numbers';
 
+const LIMIT_KEY_WIDTH = 20;
 const MAX_BAR_RADIUS = 5;
 const UNSELECTED_OPACITY = 0.45;
 
@@ -18,6 +19,9 @@ export function BarChart({ layout, labels, color, selectedIndex = -1 }) {
   const { width, height, plot, ticks, limit, labelHeight, bars, slotWidth, getY } = layout;
   const getX = (position) => plot.left + position * slotWidth;
   const getLineProps = (value) => ({ x1: plot.left, x2: plot.right, y1: getY(value), y2: getY(value) });
+  const limitLineProps = { stroke: colors.error, strokeDasharray: [4, 4] };
+  // The label stays above the bars, so it needs a key when its line is lower.
+  const hasLimitKey = getY(limit) - plot.top > labelHeight / 2;
   const selectedX = getX(selectedIndex + 0.5);
 
   return (
@@ -42,14 +46,23 @@ export function BarChart({ layout, labels, color, selectedIndex = -1 }) {
       ))}
       {limit !== null && (
         <>
-          <Line {...getLineProps(limit)} stroke={colors.error} strokeDasharray={[4, 4]} />
+          <Line {...getLineProps(limit)} {...limitLineProps} />
           <ChartLabel
-            x={plot.right}
+            x={plot.right - (hasLimitKey ? LIMIT_KEY_WIDTH + AXIS_GAP : 0)}
             y={labelHeight / 2}
             anchor="end"
             color="error"
             text={`Your max: ${formatNumber(limit)}`}
           />
+          {hasLimitKey && (
+            <Line
+              x1={plot.right - LIMIT_KEY_WIDTH}
+              x2={plot.right}
+              y1={labelHeight / 2}
+              y2={labelHeight / 2}
+              {...limitLineProps}
+            />
+          )}
         </>
       )}
       {labels.map(({ text, position, anchor }) => (

@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from 'styles/theme';
 
 /** variant is 'filled', 'outlined' or 'text'. color is a key of theme.colors or a colour value. */
 export function Button({ label, icon, variant = 'filled', color, isLoading = false, style, ...props }) {
-  const { colors } = useTheme();
+  const { colors, isStacked } = useTheme();
   const styles = useStyles(createStyles);
   const accentColor = colors[color] ?? color ?? (variant === 'outlined' ? colors.onSurface : colors.primary);
   const contentColor = variant === 'filled' ? colors.onPrimary : accentColor;
@@ -21,7 +21,7 @@ export function Button({ label, icon, variant = 'filled', color, isLoading = fal
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={contentColor} />}
-      {icon && !isLoading && <Icon name={icon} size={14} color={contentColor} />}
+      {icon && !isLoading && !isStacked && <Icon name={icon} size={14} color={contentColor} />}
       <Text
         variant={variant === 'text' ? 'secondary' : 'body'}
         weight="semibold"

@@ -9,15 +9,16 @@ import { SPACING } from 'styles/theme';
 
 /** An empty, no-results, error or permission state. action holds the props of a Button. */
 export function EmptyState({ icon, color, title, message, action }) {
+  const { isStacked } = useTheme();
   return (
-    <Column gap="lg" align="center" style={styles.container}>
-      <IconTile icon={icon} color={color} size={80} />
+    <Column gap="lg" align="center" style={[styles.container, isStacked && styles.compact]}>
+      {!isStacked && <IconTile icon={icon} color={color} size={80} />}
       <Column gap="sm" style={styles.text}>
         <Text role="heading" aria-level={2} variant="heading" align="center">
           {title}
         </Text>
         {message && (
-          <Text color="onSurfaceVariant" align="center">
+          <Text variant={isStacked ? 'secondary' : 'body'} color="onSurfaceVariant" align="center">
             {message}
           </Text>
         )}
@@ -41,6 +42,7 @@ export function LoadingState({ message }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xxl },
+  compact: { paddingVertical: 0 },
   text: { width: '100%', maxWidth: 310 },
   action: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
 });

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,17 +10,14 @@ const BOTTOM_OFFSET = 66;
 
 export function ToastStack({ toasts, onDismiss }) {
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef(null);
   useReloadBlocker();
 
   return (
     <ScrollView
-      ref={scrollViewRef}
       role="status"
       alwaysBounceVertical={false}
       style={[styles.stack, { bottom: Math.max(insets.bottom, SPACING.md) + BOTTOM_OFFSET }]}
       contentContainerStyle={styles.content}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
     >
       {toasts.map((toast) => (
         <Toast key={toast.id} toast={toast} onDismiss={onDismiss} />

@@ -41,7 +41,9 @@ export function describeInboxNotice({ type, request }, context) {
       'A dose sent by voice or from your watch couldn’t be read. Check History, and log it again if it’s missing.';
     return { tone: 'error', title: 'A dose wasn’t logged', message };
   }
-  const sentence = `You sent ${formatAmount(request.amount, request.unit)} ${describeOrigin(request, context)}`;
+  const medication = findMedication(context.data, request.medicationId);
+  const doseText = medication ? describeDose(request, medication) : formatAmount(request.amount, request.unit);
+  const sentence = `You sent ${doseText} ${describeOrigin(request, context)}`;
   if (type === 'medicationDeleted') {
     return { tone: 'error', title: 'A dose wasn’t logged', message: `${sentence}, but its medication was deleted.` };
   }

@@ -8,7 +8,7 @@ const MAX_LISTED_NAME_COUNT = 5;
 const DOSE_NOTICES = {
   isSkipped: (doses) => `${doses} without a valid time will be left out.`,
   isAmountReplaced: (doses) =>
-    `The amount of ${doses} is missing or unclear. It will show as “1 dose”, with any original text in the note.`,
+    `No amount could be read for ${doses}. Each such dose will show as “1 dose”, with any original text in the note.`,
   isUnitReplaced: (doses) =>
     `${doses} with a missing or unknown unit will show in “units”, with the original in the note.`,
   hasUnreadText: (doses) =>

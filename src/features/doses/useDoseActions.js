@@ -1,9 +1,10 @@
 import { useContext } from 'react';
 
 import { AppContext, useLocale } from 'contexts/AppContext';
+import { useTheme } from 'contexts/ThemeContext';
 import { useToast } from 'contexts/ToastContext';
 import { formatDoseDayAndTime } from 'domain/doseText';
-import { listViolationSentences } from 'domain/limits/violationText';
+import { getViolationTitle, listViolationSentences } from 'domain/limits/violationText';
 import { findMedication, getDisplayName } from 'domain/records';
 import { formatAmount } from 'domain/units';
 import { useRunAction } from 'hooks/useRunAction';
@@ -12,6 +13,7 @@ import { useRunAction } from 'hooks/useRunAction';
 export function useDoseActions() {
   const { services, store } = useContext(AppContext);
   const locale = useLocale();
+  const { isStacked } = useTheme();
   const showToast = useToast();
   const runAction = useRunAction();
 
@@ -24,7 +26,10 @@ export function useDoseActions() {
   function showLoggedToast({ dose, violations }) {
     const { data, now, deleteDose } = store.getState();
     const tone = violations.length > 0 ? 'warning' : 'success';
-    const warnings = listViolationSentences(violations, { data, now, locale });
+    // With large text, whole sentences would push "Logged" out of view.
+    const warnings = isStacked
+      ? violations.map((violation) => getViolationTitle(violation))
+      : listViolationSentences(violations, { data, now, locale });
 
     services.haptics.playFeedback(tone);
     showToast({

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { MedicationFilter } from 'components/MedicationFilter';
+import { Note } from 'components/Note';
 import { ChipGroup, EmptyState, IconButton, TabScreen } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
 import { useMedicationColor } from 'contexts/ThemeContext';
@@ -10,7 +11,6 @@ import { IndicationsCard, ReliefCard } from 'features/insights/components/DoseCo
 import { EmptyRange } from 'features/insights/components/EmptyRange';
 import { GapTiles } from 'features/insights/components/GapTiles';
 import { HeatmapCard } from 'features/insights/components/HeatmapCard';
-import { Note } from 'features/insights/components/Note';
 import { SummaryTiles } from 'features/insights/components/SummaryTiles';
 import { TimeOfDayCard } from 'features/insights/components/TimeOfDayCard';
 import { DEFAULT_DAY_COUNT, RANGE_OPTIONS } from 'features/insights/rangeOptions';
@@ -63,12 +63,22 @@ export function InsightsScreen({ navigation, route }) {
 }
 
 function InsightCards({ insights, medication }) {
+  // The first frame draws only the cards that fit on the screen.
+  const showsPatterns = useDeferredValue(true, false);
+  return (
+    <>
+      <DailyTotalsCard title="Daily totals" totals={insights.totals} medication={medication} />
+      <HeatmapCard totals={insights.totals} medication={medication} />
+      {showsPatterns && <PatternCards insights={insights} medication={medication} />}
+    </>
+  );
+}
+
+function PatternCards({ insights, medication }) {
   const color = useMedicationColor(medication);
   const { totals, doseCountsByHour, gaps, indications, reliefRatings } = insights;
   return (
     <>
-      <DailyTotalsCard title="Daily totals" totals={totals} medication={medication} />
-      <HeatmapCard totals={totals} medication={medication} />
       <TimeOfDayCard doseCountsByHour={doseCountsByHour} color={color} />
       {gaps && <GapTiles gaps={gaps} isForAllMedications={medication === null} />}
       <IndicationsCard indications={indications} totalDoseCount={totals.doseCount} color={color} />

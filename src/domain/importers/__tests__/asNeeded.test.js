@@ -94,7 +94,7 @@ describe('the sample export', () => {
 
   it('lists what is skipped or changed', () => {
     expect(notices).toEqual([
-      'The amount of 1 dose is missing or unclear. It will show as “1 dose”, with any original text in the note.',
+      'No amount could be read for 1 dose. Each such dose will show as “1 dose”, with any original text in the note.',
       'Naproxen: not in your As Needed list, so will be added as archived.',
       'Salbutamol: amounts will show in “units”, with the original unit in the notes.',
       'Antacid: the usual dose will be the amount you logged most often. Check it before you log.',

@@ -79,7 +79,7 @@ describe('the sample backup', () => {
 
   it('lists what is skipped or changed', () => {
     expect(notices).toEqual([
-      'The amount of 3 doses is missing or unclear. It will show as “1 dose”, with any original text in the note.',
+      'No amount could be read for 3 doses. Each such dose will show as “1 dose”, with any original text in the note.',
       '1 dose with extra text in the amount will use the first number, with the full text in the note.',
       'Cough syrup: not in your MedTimer list, so will be added as archived.',
       'Prednisolone: the usual dose will be the amount you logged most often. Check it before you log.',

@@ -140,3 +140,13 @@ it('offers an earlier reason as a chip', async () => {
 
   expect(listDoses(store).map((dose) => dose.indication)).toEqual(['Back pain', 'Back pain']);
 });
+
+it('takes a new reason after "Other…"', async () => {
+  const { store } = await openLogSheet({}, [{ hoursAgo: 30, indication: 'Back pain' }]);
+
+  await pressControl('radio', 'Other…');
+  await enterText('Reason', 'Toothache');
+  await pressButton('Save 2 tablets');
+
+  expect(listDoses(store).at(-1).indication).toBe('Toothache');
+});

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useFormField } from 'components/form';
 import { Column, Field, Icon, IconButton, Row, Text, Touchable } from 'components/ui';
 import { useLocale } from 'contexts/AppContext';
-import { useMedicationColor, useStyles } from 'contexts/ThemeContext';
+import { useMedicationColor, useStyles, useTheme } from 'contexts/ThemeContext';
 import { getAmountStep, getUnitLabel } from 'domain/units';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from 'styles/theme';
 import { formatNumberInput } from 'utils/numberInput';
@@ -11,6 +11,7 @@ import { roundAmount } from 'utils/numbers';
 
 /** The amount, stepped or typed, over its unit. amount is the parsed text, and is absent while that is invalid. */
 export function AmountField({ control, amount = 0, unit, medication, onPressUnit }) {
+  const { isStacked } = useTheme();
   const styles = useStyles(createStyles);
   const color = useMedicationColor(medication);
   const locale = useLocale();
@@ -18,37 +19,48 @@ export function AmountField({ control, amount = 0, unit, medication, onPressUnit
   const step = unit === medication.unit ? getAmountStep(medication.defaultAmount) : 1;
   const changeAmount = (change) => onChange(formatNumberInput(roundAmount(amount + change), locale));
   const unitLabel = getUnitLabel(unit, amount);
+  const unitButton = (
+    <Touchable aria-label={`${unitLabel}, change unit`} style={styles.unitButton} onPress={onPressUnit}>
+      <Text weight="semibold" color={color}>
+        {unitLabel}
+      </Text>
+      <Icon name="chevron-down" size={11} color={color} />
+    </Touchable>
+  );
 
   return (
     <Field ref={containerRef} error={error}>
-      <Row gap="sm" style={styles.panel}>
-        <IconButton
-          icon="minus"
-          label="Decrease amount"
-          disabled={amount <= step}
-          style={styles.stepButton}
-          onPress={() => changeAmount(-step)}
-        />
-        <Column isFlexible>
-          <TextInput
-            ref={inputRef}
-            aria-label="Amount"
-            inputMode="decimal"
-            enterKeyHint="done"
-            selectTextOnFocus
-            style={styles.input}
-            value={value}
-            onChangeText={onChange}
+      <Column style={styles.panel}>
+        <Row gap="sm">
+          <IconButton
+            icon="minus"
+            label="Decrease amount"
+            disabled={amount <= step}
+            style={styles.stepButton}
+            onPress={() => changeAmount(-step)}
           />
-          <Touchable aria-label={`${unitLabel}, change unit`} style={styles.unitButton} onPress={onPressUnit}>
-            <Text weight="semibold" color={color}>
-              {unitLabel}
-            </Text>
-            <Icon name="chevron-down" size={11} color={color} />
-          </Touchable>
-        </Column>
-        <IconButton icon="plus" label="Increase amount" style={styles.stepButton} onPress={() => changeAmount(step)} />
-      </Row>
+          <Column isFlexible>
+            <TextInput
+              ref={inputRef}
+              aria-label="Amount"
+              inputMode="decimal"
+              enterKeyHint="done"
+              selectTextOnFocus
+              style={styles.input}
+              value={value}
+              onChangeText={onChange}
+            />
+            {!isStacked && unitButton}
+          </Column>
+          <IconButton
+            icon="plus"
+            label="Increase amount"
+            style={styles.stepButton}
+            onPress={() => changeAmount(step)}
+          />
+        </Row>
+        {isStacked && unitButton}
+      </Column>
     </Field>
   );
 }
@@ -76,6 +88,7 @@ const createStyles = ({ colors, font, typography, isStacked }) =>
       justifyContent: 'center',
       gap: 6,
       minHeight: MIN_TOUCH_SIZE,
-      marginTop: -SPACING.md,
+      marginTop: isStacked ? 0 : -SPACING.md,
+      marginBottom: isStacked ? SPACING.sm : 0,
     },
   });

@@ -1,9 +1,11 @@
+import union from 'lodash/union';
 import { useState } from 'react';
 
 import { FormTextField } from 'components/form';
 import { Button, ErrorBanner, IconButton, SheetContent } from 'components/ui';
 import { UnitPicker } from 'components/UnitPicker';
 import { useMedicationColor } from 'contexts/ThemeContext';
+import { classifyDosageForm } from 'domain/drugs/dosageForms';
 import { formatAmount } from 'domain/units';
 import { AmountField } from 'features/doses/components/AmountField';
 import { SheetHeader, StatusHeader } from 'features/doses/components/SheetHeader';
@@ -43,10 +45,15 @@ export function DoseForm({ medication, storedDose, prefill, onSave, onDelete }) 
     return (
       <SheetContent
         key="unit"
-        title="Unit"
+        title="Choose a unit"
         footer={<Button variant="outlined" label="Cancel" onPress={() => setIsChoosingUnit(false)} />}
       >
-        <UnitPicker unit={form.unit} likelyUnits={[medication.unit]} color={color} onChange={selectUnit} />
+        <UnitPicker
+          unit={form.unit}
+          likelyUnits={union([medication.unit], classifyDosageForm(medication.form).units)}
+          color={color}
+          onChange={selectUnit}
+        />
       </SheetContent>
     );
   }

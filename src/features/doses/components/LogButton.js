@@ -11,18 +11,19 @@ import { RADII, SPACING } from 'styles/theme';
 const LONG_PRESS_DURATION_MS = 500;
 
 /** A press calls onPress. A long press fills the button, then saves the usual dose of medication. */
-export function LogButton({ medication, onPress }) {
+export function LogButton({ medication, showsName = false, onPress }) {
   const { colors } = useTheme();
   const color = useMedicationColor(medication);
   const { logUsualDose } = useDoseActions();
   const fillFraction = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: fillFraction.get() }] }));
+  const label = `Log ${getDisplayName(medication)}`;
   const usualDose = toSpokenText(formatAmount(medication.defaultAmount, medication.unit));
 
   return (
     <Pressable
       role="button"
-      aria-label={`Log ${getDisplayName(medication)}`}
+      aria-label={label}
       accessibilityActions={[{ name: 'quickLog', label: `Save ${usualDose} now` }]}
       delayLongPress={LONG_PRESS_DURATION_MS}
       style={({ pressed }) => [styles.button, { backgroundColor: color }, pressed && styles.pressed]}
@@ -33,9 +34,9 @@ export function LogButton({ medication, onPress }) {
       onAccessibilityAction={() => logUsualDose(medication)}
     >
       <Animated.View style={[styles.fill, { backgroundColor: colors.onSurface }, fillStyle]} />
-      <Icon name="plus" size={13} color="onPrimary" />
-      <Text weight="semibold" color="onPrimary">
-        Log
+      {!showsName && <Icon name="plus" size={13} color="onPrimary" />}
+      <Text weight="semibold" color="onPrimary" align="center">
+        {showsName ? label : 'Log'}
       </Text>
     </Pressable>
   );
@@ -48,7 +49,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: 54,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADII.button,
     overflow: 'hidden',
     userSelect: 'none',

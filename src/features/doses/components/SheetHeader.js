@@ -8,14 +8,14 @@ import { getDisplayName } from 'domain/records';
 import { formatTimeWithDay } from 'utils/timeFormat';
 
 /** children wrap to the next line rather than leave the name less than this width. */
-const TITLE_STYLE = { flexGrow: 1, flexBasis: 150 };
+const MIN_TITLE_WIDTH = 150;
 
 export function SheetHeader({ medication, subtitle, waitProgress, children }) {
   const { isStacked } = useTheme();
   return (
     <Row wraps>
       {!isStacked && <MedicationAvatar medication={medication} waitProgress={waitProgress} size={48} />}
-      <Column style={TITLE_STYLE}>
+      <Column style={{ flexGrow: 1, flexBasis: isStacked ? '100%' : MIN_TITLE_WIDTH }}>
         <Text role="heading" variant="heading">
           {getDisplayName(medication)}
         </Text>

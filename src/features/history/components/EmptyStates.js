@@ -39,7 +39,7 @@ function describeNoResults({ medicationId, query, lastDay }) {
       icon: 'calendar-alt',
       title: 'Nothing this early',
       message: 'This history starts after this date.',
-      actionLabel: 'Show all dates',
+      actionLabel: 'Show latest',
       changes: { lastDay: null },
     };
   }

@@ -1,8 +1,8 @@
 import { DailyTotalsChart } from 'components/charts';
+import { Note } from 'components/Note';
 import { Card, CardHeader, Text } from 'components/ui';
 import { useMedicationColor } from 'contexts/ThemeContext';
 import { formatTotal } from 'domain/statistics/statisticsText';
-import { Note } from 'features/insights/components/Note';
 import { useOpenHistoryDay } from 'features/insights/useOpenHistoryDay';
 
 /** medication is null for all medications. action replaces the total in the header. */

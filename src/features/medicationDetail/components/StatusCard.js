@@ -1,7 +1,7 @@
 import { MedicationAvatar } from 'components/MedicationAvatar';
 import { MixedUnitsNote } from 'components/MixedUnitsNote';
 import { StatusBadge } from 'components/StatusBadge';
-import { AdaptiveCell, AdaptiveRow, Card, Text } from 'components/ui';
+import { AdaptiveCell, AdaptiveRow, Badge, Card, Text } from 'components/ui';
 import { getUsageKey, UsageMeter } from 'components/UsageMeter';
 import { useAppStore, useLocale } from 'contexts/AppContext';
 import { useMedicationColor } from 'contexts/ThemeContext';
@@ -21,6 +21,7 @@ export function StatusCard({ medication }) {
       <AdaptiveRow gap="lg">
         <MedicationAvatar medication={medication} waitProgress={getWaitProgress(status, now)} size={76} />
         <AdaptiveCell gap="xs" align="flex-start">
+          {medication.archived && <Badge tone="neutral" icon="archive" label="Archived" />}
           <StatusBadge status={status} now={now} />
           <Text variant="secondary" color="onSurfaceVariant">
             {explainStatus(status, { now, locale })}

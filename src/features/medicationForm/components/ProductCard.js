@@ -50,19 +50,13 @@ export function ProductCard({ form }) {
           control={control}
           name="clinicalName"
           label="Clinical name"
-          placeholder="As it is on the pack"
+          hint="As it is on the pack."
           autoFocus={isEditingName}
           autoCorrect={false}
           onChangeText={changeName}
         />
       )}
-      <FormTextField
-        control={control}
-        name="nickname"
-        label="Nickname (optional)"
-        placeholder="What you call it"
-        autoCorrect={false}
-      />
+      <FormTextField control={control} name="nickname" label="Nickname (optional)" autoCorrect={false} />
       <FieldRow>
         <FormTextField control={control} name="strength" label="Strength" autoCapitalize="none" autoCorrect={false} />
         <FormTextField control={control} name="form" label="Dosage form" />

@@ -4,15 +4,17 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { MedicationAvatar } from 'components/MedicationAvatar';
-import { AdaptiveCell, AdaptiveRow, Badge, Card, Divider, Row, Text, Touchable } from 'components/ui';
+import { AdaptiveCell, AdaptiveRow, Badge, Card, Column, Divider, Row, Text, Touchable } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
-import { useStyles } from 'contexts/ThemeContext';
+import { useTheme } from 'contexts/ThemeContext';
 import { describeUsualDose } from 'domain/doseText';
 import { getDisplayName } from 'domain/records';
 import { LogButton } from 'features/doses/components/LogButton';
-import { createStyles } from 'features/medications/components/MedicationCard.style';
+import { styles } from 'features/medications/components/MedicationCard.style';
 import { describeMedicationCard } from 'features/medications/describeMedicationCard';
 import { selectData, selectNow } from 'store/selectors';
+
+const MAX_NAME_LENGTH_BESIDE_BUTTON = 32;
 
 export function MedicationCard({ medication, onOpenLogSheet }) {
   const content = describeMedicationCard(useAppStore(selectData), medication, useAppStore(selectNow), useLocale());
@@ -21,7 +23,10 @@ export function MedicationCard({ medication, onOpenLogSheet }) {
 
 function CardView({ medication, badge, waitProgress, figures, spokenSummary, onOpenLogSheet }) {
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
+  const { isStacked } = useTheme();
+  const name = getDisplayName(medication);
+  const isNameLong = name.length > MAX_NAME_LENGTH_BESIDE_BUTTON;
+  const isButtonBelow = isStacked || isNameLong;
 
   // The Log button is a sibling of the summary, because a screen reader cannot reach a button inside a button.
   return (
@@ -31,15 +36,17 @@ function CardView({ medication, badge, waitProgress, figures, spokenSummary, onO
         style={styles.summary}
         onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
       >
-        <AdaptiveRow style={styles.header}>
-          <MedicationAvatar medication={medication} waitProgress={waitProgress} />
-          <AdaptiveCell>
-            <Text variant="heading">{getDisplayName(medication)}</Text>
+        <Row align={isButtonBelow ? 'flex-start' : 'center'} style={!isButtonBelow && styles.headerBesideButton}>
+          {!isStacked && <MedicationAvatar medication={medication} waitProgress={waitProgress} />}
+          <Column isFlexible>
+            <Text variant={isNameLong ? 'body' : 'heading'} weight="bold">
+              {name}
+            </Text>
             <Text variant="secondary" color="onSurfaceVariant">
               {describeUsualDose(medication)}
             </Text>
-          </AdaptiveCell>
-        </AdaptiveRow>
+          </Column>
+        </Row>
         <Row wraps gap="sm">
           <Badge accessible={false} tone={badge.tone} label={badge.label} />
           <Text variant="secondary" color="onSurfaceVariant">
@@ -60,8 +67,13 @@ function CardView({ medication, badge, waitProgress, figures, spokenSummary, onO
           ))}
         </AdaptiveRow>
       </Touchable>
-      <View style={styles.logButton}>
-        <LogButton medication={medication} onPress={() => onOpenLogSheet({ medicationId: medication.id })} />
+      <View style={isButtonBelow ? styles.buttonBelow : styles.buttonBeside}>
+        {/* With large text the name has scrolled away by the time that the button is in view. */}
+        <LogButton
+          medication={medication}
+          showsName={isStacked}
+          onPress={() => onOpenLogSheet({ medicationId: medication.id })}
+        />
       </View>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { HeroCard } from 'components/HeroCard';
-import { Button, ListCard, OptionRow, Section, StackScreen, Text } from 'components/ui';
+import { Banner, Button, ErrorBanner, ListCard, OptionRow, Section, StackScreen } from 'components/ui';
 import { TIP_PRODUCT_IDS } from 'domain/tips';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 
@@ -10,24 +10,17 @@ const ICONS_BY_PRODUCT_ID = {
   [TIP_PRODUCT_IDS.medium]: 'mug-hot',
   [TIP_PRODUCT_IDS.large]: 'gift',
 };
-const OUTCOME_NOTES = {
-  cancelled: { color: 'onSurfaceVariant', text: 'Tip cancelled. You weren’t charged.' },
-  failed: { color: 'error', text: 'The tip didn’t go through. Try again.' },
-};
+const CANCELLED_MESSAGE = 'Tip cancelled. You weren’t charged.';
 
 /** The tip jar with its products. outcome is that of the last purchase: null, 'cancelled' or 'failed'. */
 export function TipPicker({ products, outcome, isPurchasing, onPurchase }) {
   const [selectedProduct, setSelectedProduct] = useState(products[0]);
-  const note = OUTCOME_NOTES[outcome];
-  useAnnouncement(note?.text);
+  useAnnouncement(outcome === 'cancelled' && CANCELLED_MESSAGE);
 
   const footer = (
     <>
-      {note && (
-        <Text variant="secondary" weight="semibold" color={note.color} align="center">
-          {note.text}
-        </Text>
-      )}
+      {outcome === 'cancelled' && <Banner tone="neutral" icon="info-circle" message={CANCELLED_MESSAGE} />}
+      <ErrorBanner message={outcome === 'failed' ? 'The tip didn’t go through. Try again.' : null} />
       <Button
         icon="heart"
         label={`Tip ${selectedProduct.displayPrice}`}

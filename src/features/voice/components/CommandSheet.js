@@ -2,9 +2,9 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MedicationChoices } from 'components/MedicationChoices';
-import { Button, Divider, EmptyState, Sheet, SheetContent, Text } from 'components/ui';
+import { Banner, Button, Divider, EmptyState, Sheet, SheetContent, Text } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
-import { useMedicationColor, useStyles } from 'contexts/ThemeContext';
+import { useStyles } from 'contexts/ThemeContext';
 import { formatAmount, toSpokenText } from 'domain/units';
 import { resolveCommand } from 'domain/voice/resolveCommand';
 import { StatusHeader } from 'features/doses/components/SheetHeader';
@@ -64,21 +64,20 @@ function CommandResponse({ command, onRun, onClose }) {
   const [medication] = medications;
   const confirmButtons = dose && (
     <>
-      <ConfirmButton medication={medication} dose={dose} onPress={() => onRun({ ...command, isConfirmed: true })} />
+      <Button
+        variant="outlined"
+        label={`Log ${formatAmount(dose.amount, dose.unit)}`}
+        onPress={() => onRun({ ...command, isConfirmed: true })}
+      />
       {cancelButton}
     </>
   );
   return (
     <SheetContent key={medication.id} footer={confirmButtons ?? doneButton}>
       <StatusHeader medication={medication} data={data} now={now} />
-      <ResponseText text={text} />
+      {dose ? <Banner title="Check the amount" message={text} /> : <ResponseText text={text} />}
     </SheetContent>
   );
-}
-
-function ConfirmButton({ medication, dose, onPress }) {
-  const color = useMedicationColor(medication);
-  return <Button label={`Log ${formatAmount(dose.amount, dose.unit)}`} color={color} onPress={onPress} />;
 }
 
 function ResponseText({ text }) {
