@@ -7,7 +7,7 @@ import { createPersistence } from 'store/persistence/createPersistence';
 import { createTechnicalLog } from 'store/technicalLog';
 import { createTaskQueue } from 'utils/taskQueue';
 
-const WRITE_FAILED_MESSAGE = 'Couldn’t save, so nothing was changed. Is your phone full?';
+const WRITE_FAILED_MESSAGE = 'Couldn’t save, so nothing was changed. Check your phone’s free space.';
 const RECOVERY_MESSAGE = 'Couldn’t save, because your data needs to be recovered first. Open Sincedose.';
 
 /** Creates what actions and effects share: the services, the log, and the one path by which data changes. */
