@@ -74,7 +74,7 @@ it('keeps a new backup after the clock was set back', async () => {
 
   const { store } = await launchDaily(context, 1);
 
-  expect(listBackups(store, 'daily').at(-1).createdAt).toBe(toTimestamp(NOW));
+  expect(listBackups(store, 'daily')[0].createdAt).toBe(toTimestamp(NOW));
 });
 
 describe('beside a backup that is dated in the future', () => {
