@@ -22,7 +22,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'node',
