@@ -13,6 +13,11 @@ function getMonth(timestamp) {
   return timestamp.slice(0, 7);
 }
 
+/** Without a JIT, concat is several times as fast as flat or flatMap. */
+function concatenate(arrays) {
+  return [].concat(...arrays);
+}
+
 /** Returns the index of the first partition that holds timestamp or later events. */
 function findPartitionIndex(series, timestamp) {
   return sortedIndexBy(series.partitions, { month: getMonth(timestamp) }, (partition) => partition.month);
@@ -22,11 +27,12 @@ function findPartitionIndex(series, timestamp) {
 function indexEventsByField(events, field) {
   const eventsByValue = new Map();
   events.forEach((event) => {
-    const matches = eventsByValue.get(event[field]);
+    const value = event[field];
+    const matches = eventsByValue.get(value);
     if (matches) {
       matches.push(event);
     } else {
-      eventsByValue.set(event[field], [event]);
+      eventsByValue.set(value, [event]);
     }
   });
   return eventsByValue;
@@ -60,7 +66,7 @@ export function createEventSeries(timeField, events = []) {
 
 /** Returns every event, oldest first. Its cost grows with the history. */
 export function listEvents(series) {
-  return series.partitions.flatMap((partition) => partition.events);
+  return concatenate(series.partitions.map((partition) => partition.events));
 }
 
 export function countEvents(series) {
@@ -82,10 +88,12 @@ export function listEventsWhere(series, field, value, { startTime = 0, endTime =
   const { timeField, partitions } = series;
   const start = toTimestamp(startTime);
   const end = endTime === null ? null : toTimestamp(endTime);
-  return partitions
+  const matchesByPartition = partitions
     .slice(findPartitionIndex(series, start), end === null ? partitions.length : findPartitionIndex(series, end) + 1)
-    .flatMap((partition) => listPartitionEventsWhere(partition, field, value))
-    .filter((event) => event[timeField] >= start && (end === null || event[timeField] < end));
+    .map((partition) => listPartitionEventsWhere(partition, field, value));
+  return concatenate(matchesByPartition).filter(
+    (event) => event[timeField] >= start && (end === null || event[timeField] < end),
+  );
 }
 
 /** Returns the latest eventCount events whose field equals value, latest first. */
