@@ -26,6 +26,10 @@ export function requireMedication(data, medicationId) {
   return requireRecord(findMedication(data, medicationId), 'medication');
 }
 
+export function listActiveMedications(medications) {
+  return medications.filter(({ archived }) => !archived);
+}
+
 export function getDisplayName(medication) {
   return medication.nickname || medication.clinicalName;
 }
@@ -46,4 +50,10 @@ export function putRecord(data, collectionName, record) {
 
 export function addTombstone(data, recordId, now) {
   return { ...data, tombstones: insertEvent(data.tombstones, { id: recordId, deletedAt: toTimestamp(now) }) };
+}
+
+/** Returns data without the record recordId of a list collection, and with its tombstone. */
+export function deleteRecord(data, collectionName, recordId, now) {
+  const records = data[collectionName].filter(({ id }) => id !== recordId);
+  return addTombstone({ ...data, [collectionName]: records }, recordId, now);
 }

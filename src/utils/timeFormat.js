@@ -32,6 +32,11 @@ export function formatRelativeDay(day, now) {
   return RELATIVE_DAY_NAMES[dayOffset] ?? (Math.abs(dayOffset) <= 180 ? formatDay(day, 'MMM D') : formatFullDate(day));
 }
 
+/** Returns "Today, 3:40 PM" or "Dec 28, 3:40 PM". */
+export function formatDayAndTime(time, now, locale) {
+  return `${formatRelativeDay(getLocalDay(time), now)}, ${formatClockTime(time, locale)}`;
+}
+
 /** Returns "5:00 PM", "5:00 PM tomorrow" or "5:00 PM on Jan 12", for use inside a sentence. */
 export function formatTimeWithDay(time, now, locale) {
   const clockTime = formatClockTime(time, locale);

@@ -7,7 +7,7 @@ import mapValues from 'lodash/mapValues';
 import { COLLECTION_NAMES, indexById, mapCollections } from 'domain/backup/collections';
 import { diffRecords } from 'domain/backup/diff';
 import { mergeCollections } from 'domain/backup/merge';
-import { getDisplayName } from 'domain/records';
+import { getDisplayName, listActiveMedications } from 'domain/records';
 import { normalizeText } from 'utils/text';
 
 function replaceCollections(local, imported) {
@@ -29,7 +29,7 @@ export function applyImport(local, file, mode) {
 
 /** Returns each name that two or more active medications have. */
 function listDuplicateNames(medications) {
-  const names = medications.filter(({ archived }) => !archived).map(getDisplayName);
+  const names = listActiveMedications(medications).map(getDisplayName);
   return Object.values(groupBy(names, normalizeText))
     .filter((equalNames) => equalNames.length > 1)
     .map(([name]) => name);

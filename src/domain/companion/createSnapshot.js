@@ -9,7 +9,7 @@ import { listStatusPeriods } from 'domain/companion/statusPeriods';
 import { listEventsWhere, listLatestEvents } from 'domain/eventSeries';
 import { getLookbackMs, listScopes } from 'domain/limits/scopes';
 import { findLastDose } from 'domain/limits/status';
-import { findMedication, getDisplayName } from 'domain/records';
+import { findMedication, getDisplayName, listActiveMedications } from 'domain/records';
 import { getWaitAlertId } from 'domain/reminders/waitAlerts';
 import { formatAmount } from 'domain/units';
 import { DAY_MS } from 'utils/time';
@@ -84,7 +84,7 @@ function groupWaitAlertIds(data) {
 }
 
 function createMedications(data, now) {
-  const activeMedications = data.medications.filter(({ archived }) => !archived);
+  const activeMedications = listActiveMedications(data.medications);
   const lookbacks = [...getLookbacksById(data, activeMedications)];
   return {
     watchMedications: activeMedications.map((medication) => createWatchMedication(data, medication, now)),

@@ -17,9 +17,14 @@ export function isMemberWithDoses(data, medicationId) {
   );
 }
 
+/** Returns how much one unit of medication counts in the unit of group, or null if that is unknown. */
+export function getCountedAmountPerUnit(medication, amountPerUnit, group) {
+  return amountPerUnit ?? (medication.unit === group.unit ? 1 : null);
+}
+
 /** Returns true if the default amount of medication alone exceeds the dailyMax of group. Only forms reject this. */
 export function exceedsSharedMaximum(medication, amountPerUnit, group) {
-  const countedAmount = medication.defaultAmount * (amountPerUnit ?? (medication.unit === group.unit ? 1 : 0));
+  const countedAmount = medication.defaultAmount * (getCountedAmountPerUnit(medication, amountPerUnit, group) ?? 0);
   return group.dailyMax !== null && roundAmount(countedAmount) > group.dailyMax;
 }
 

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import { parseOrThrow } from 'domain/errors';
-import { addTombstone, putRecord, requireMedication, requireRecord } from 'domain/records';
+import { deleteRecord, putRecord, requireMedication, requireRecord } from 'domain/records';
 import { limitGroupSchema } from 'domain/schemas';
 import { toTimestamp } from 'utils/time';
 
@@ -33,8 +33,7 @@ export function updateLimitGroup(data, groupId, changes, { now }) {
 
 export function deleteLimitGroup(data, groupId, { now }) {
   requireLimitGroup(data, groupId);
-  const limitGroups = data.limitGroups.filter(({ id }) => id !== groupId);
-  return { data: addTombstone({ ...data, limitGroups }, groupId, now) };
+  return { data: deleteRecord(data, 'limitGroups', groupId, now) };
 }
 
 /** Returns data with member replacing the member of its medication in the group, or appended to the group. */

@@ -3,6 +3,7 @@
 // dose cannot be converted to that unit.
 
 import { listEventsWhere } from 'domain/eventSeries';
+import { getCountedAmountPerUnit, listMedicationGroups } from 'domain/limitGroups/members';
 import { findMedication } from 'domain/records';
 import { DAY_MS, getDayAtOffset, HOUR_MS } from 'utils/time';
 
@@ -10,9 +11,7 @@ export const DAY_WINDOW_LENGTH = 30;
 
 /** Returns the scopes that apply to medication: its own first, with group null, then one for each LimitGroup. */
 export function listScopes(data, medication) {
-  const groupScopes = data.limitGroups
-    .filter((group) => group.members.some((member) => member.medicationId === medication.id))
-    .map((group) => createGroupScope(data, group));
+  const groupScopes = listMedicationGroups(data, medication.id).map((group) => createGroupScope(data, group));
   return [createOwnScope(data, medication), ...groupScopes];
 }
 
@@ -36,7 +35,7 @@ export function createOwnScope(data, medication) {
 export function createGroupScope(data, group) {
   const members = group.members.map((member) => {
     const medication = findMedication(data, member.medicationId);
-    return { medication, amountPerUnit: member.amountPerUnit ?? (medication.unit === group.unit ? 1 : null) };
+    return { medication, amountPerUnit: getCountedAmountPerUnit(medication, member.amountPerUnit, group) };
   });
   return { group, limits: group, members };
 }

@@ -5,7 +5,7 @@
 import difference from 'lodash/difference';
 import pick from 'lodash/pick';
 
-import { findMedication } from 'domain/records';
+import { findMedication, listActiveMedications } from 'domain/records';
 import { getRefillAlertText, getReminderText, getWaitAlertText } from 'domain/reminders/notificationText';
 import { listActiveReminders } from 'domain/reminders/reminders';
 import { SCHEDULE_FIELDS } from 'domain/reminders/schedule';
@@ -39,7 +39,7 @@ export function listRefillAlerts(previousData, data) {
 
 /** Returns one key for each saved setting that depends on notifications. Editing the setting changes its key. */
 function listNotificationSettingKeys(data) {
-  const medications = data.medications.filter(({ archived }) => !archived);
+  const medications = listActiveMedications(data.medications);
   return [
     ...listEnabledReminders(data).map(({ id, updatedAt }) => `${id}:${updatedAt}`),
     ...medications

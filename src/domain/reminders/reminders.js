@@ -2,7 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 
 import { parseOrThrow, UserFacingError } from 'domain/errors';
-import { addTombstone, findMedication, putRecord, requireMedication, requireRecord } from 'domain/records';
+import { deleteRecord, findMedication, putRecord, requireMedication, requireRecord } from 'domain/records';
 import { findScheduleIssue } from 'domain/reminders/schedule';
 import { reminderSchema } from 'domain/schemas';
 import { toTimestamp } from 'utils/time';
@@ -41,8 +41,7 @@ export function updateReminder(data, reminderId, changes, { now }) {
 
 export function deleteReminder(data, reminderId, { now }) {
   requireRecord(findReminder(data, reminderId), 'reminder');
-  const reminders = data.reminders.filter(({ id }) => id !== reminderId);
-  return { data: addTombstone({ ...data, reminders }, reminderId, now) };
+  return { data: deleteRecord(data, 'reminders', reminderId, now) };
 }
 
 /** Stores each reminder's osNotificationIds. A reminder that is absent from idsByReminderId has none. */

@@ -1,5 +1,5 @@
 import { MAX_AMOUNT } from 'domain/constants';
-import { getDisplayName } from 'domain/records';
+import { getDisplayName, listActiveMedications } from 'domain/records';
 import { formatAmount, getPluralUnit } from 'domain/units';
 import { describeDose, describeLastDose, describeMedicationList, describeTodayTotal } from 'domain/voice/answers';
 import { matchMedications } from 'domain/voice/matchMedications';
@@ -12,7 +12,7 @@ function createError(text) {
 
 /** Returns the active medications that command can mean. Without medicationId or name, that is all of them. */
 export function listCandidates(data, { medicationId, name }) {
-  const medications = data.medications.filter(({ archived }) => !archived);
+  const medications = listActiveMedications(data.medications);
   if (medicationId) {
     return medications.filter(({ id }) => id === medicationId);
   }

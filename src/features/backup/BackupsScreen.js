@@ -1,12 +1,13 @@
 import { Button, EmptyState, ListCard, ListRow, LoadingState, Section, StackScreen } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
 import { MAX_BACKUP_COUNTS } from 'domain/backup/backupFiles';
-import { BACKUP_KINDS, formatDayAndTime, formatFileSize } from 'features/backup/backupText';
+import { BACKUP_KINDS, formatFileSize } from 'features/backup/backupText';
 import { BackupSheet } from 'features/backup/components/BackupSheet';
 import { useBackupListing } from 'features/backup/useBackupListing';
 import { usePickImportFile } from 'features/backup/usePickImportFile';
 import { useModal } from 'hooks/useModal';
 import { selectNow, selectPreferences } from 'store/selectors';
+import { formatDayAndTime } from 'utils/timeFormat';
 
 const SECTIONS = [
   {
@@ -79,7 +80,7 @@ function BackupSection({ section, backups, onSelect }) {
           <ListRow
             key={backup.id}
             icon={BACKUP_KINDS[backup.kind].icon}
-            title={formatDayAndTime(backup.createdAt, now, locale)}
+            title={formatDayAndTime(Date.parse(backup.createdAt), now, locale)}
             subtitle={section.showsKind && BACKUP_KINDS[backup.kind].label}
             value={formatFileSize(backup.sizeBytes)}
             onPress={() => onSelect(backup)}

@@ -1,7 +1,6 @@
 import { getBackupDay } from 'domain/backup/backupFiles';
 import { formatCount } from 'utils/text';
 import { getLocalDay } from 'utils/time';
-import { formatClockTime, formatRelativeDay } from 'utils/timeFormat';
 
 export const BACKUP_KINDS = {
   daily: { icon: 'calendar-check', label: 'Daily backup' },
@@ -13,12 +12,6 @@ export const BACKUP_KINDS = {
 function formatDaysAgo(day, today) {
   const dayCount = Math.max(0, today - day);
   return ['today', 'yesterday'][dayCount] ?? `${formatCount(dayCount, 'day')} ago`;
-}
-
-/** Returns "Today, 3:40 PM" or "Dec 28, 3:40 PM". */
-export function formatDayAndTime(timestamp, now, locale) {
-  const time = Date.parse(timestamp);
-  return `${formatRelativeDay(getLocalDay(time), now)}, ${formatClockTime(time, locale)}`;
 }
 
 /** Returns "12 KB" or "3.4 MB". */

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Column, ConfirmDialog, Divider, ListRow, Sheet, SheetContent, Text } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
-import { BACKUP_KINDS, formatDayAndTime, formatFileSize } from 'features/backup/backupText';
+import { BACKUP_KINDS, formatFileSize } from 'features/backup/backupText';
 import { useModal } from 'hooks/useModal';
 import { useRunAction } from 'hooks/useRunAction';
 import { selectNow } from 'store/selectors';
+import { formatDayAndTime } from 'utils/timeFormat';
 
 /** The actions on one backup. modal.value is its record. */
 export function BackupSheet({ modal }) {
@@ -41,7 +42,7 @@ function BackupActions({ backup, closeThen, onDelete }) {
     <SheetContent>
       <Column>
         <Text role="heading" variant="heading">
-          {formatDayAndTime(backup.createdAt, now, locale)}
+          {formatDayAndTime(Date.parse(backup.createdAt), now, locale)}
         </Text>
         <Text variant="secondary" color="onSurfaceVariant">
           {`${BACKUP_KINDS[backup.kind].label} · ${formatFileSize(backup.sizeBytes)}`}

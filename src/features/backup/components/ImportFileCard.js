@@ -4,10 +4,10 @@ import { AdaptiveCell, AdaptiveRow, Column, Text } from 'components/ui';
 import { useAppStore, useLocale } from 'contexts/AppContext';
 import { useStyles } from 'contexts/ThemeContext';
 import { RECORD_LABELS } from 'domain/backup/collections';
-import { formatDayAndTime } from 'features/backup/backupText';
 import { selectNow } from 'store/selectors';
 import { RADII, SPACING } from 'styles/theme';
 import { formatCount, isSingular } from 'utils/text';
+import { formatDayAndTime } from 'utils/timeFormat';
 
 const COUNTED_COLLECTION_NAMES = ['medications', 'doseEvents', 'reminders'];
 
@@ -24,7 +24,7 @@ export function ImportFileCard({ title, file }) {
           {title}
         </Text>
         <Text variant="secondary" color="onPrimaryContainer">
-          {formatDayAndTime(file.exportedAt, now, locale)}
+          {formatDayAndTime(Date.parse(file.exportedAt), now, locale)}
         </Text>
       </Column>
       <AdaptiveRow gap="sm" align="stretch">

@@ -2,8 +2,8 @@ import { useFormField } from 'components/form';
 import { Caption, ChipGroup, Column, DateTimeField } from 'components/ui';
 import { useLocale } from 'contexts/AppContext';
 import { MAX_FUTURE_MS } from 'domain/constants';
-import { getLocalDay, MINUTE_MS } from 'utils/time';
-import { formatClockTime, formatRelativeDay } from 'utils/timeFormat';
+import { MINUTE_MS } from 'utils/time';
+import { formatDayAndTime } from 'utils/timeFormat';
 
 const MINUTES_AGO_OPTIONS = [
   { value: 0, label: 'Now' },
@@ -33,7 +33,7 @@ export function WhenField({ control, now, color, hasShortcuts }) {
         mode="datetime"
         label="Date and time"
         isLabelHidden
-        valueText={`${formatRelativeDay(getLocalDay(time), now)}, ${formatClockTime(time, locale)}`}
+        valueText={formatDayAndTime(time, now, locale)}
         time={time}
         maximumTime={Math.max(time, now + MAX_FUTURE_MS)}
         error={error}
