@@ -50,11 +50,16 @@ function createVoiceDose({ id, medicationId, amount, unit, takenAt, utcOffsetMin
   return { id, medicationId, amount, unit, takenAt, utcOffsetMinutes };
 }
 
-/** Its doses are those since lookbackMs before now or, if there are none, the last one. */
-function createVoiceMedication(data, { id, lookbackMs }, now) {
+/** Returns the doses since lookbackMs before now or, if there are none, the last one. */
+function listVoiceDoses(data, { id, lookbackMs }, now) {
   const recentDoses = listEventsWhere(data.doseEvents, 'medicationId', id, { startTime: now - lookbackMs });
   const doses = recentDoses.length > 0 ? recentDoses : listLatestEvents(data.doseEvents, 'medicationId', id, 1);
-  return { ...pick(findMedication(data, id), MEDICATION_FIELDS), lookbackMs, doses: doses.map(createVoiceDose) };
+  return doses.map(createVoiceDose);
+}
+
+function createVoiceMedication(data, { id, lookbackMs }, now) {
+  const doses = listVoiceDoses(data, { id, lookbackMs }, now);
+  return { ...pick(findMedication(data, id), MEDICATION_FIELDS), lookbackMs, doses };
 }
 
 function createWatchMedication(data, medication, now) {
@@ -101,7 +106,7 @@ function updateMedications(previous, data, now) {
       item.affectedByIds.some(isChanged) ? createWatchMedication(data, findMedication(data, item.id), now) : item,
     ),
     voiceMedications: previous.snapshot.voice.medications.map((item) =>
-      isChanged(item.id) ? createVoiceMedication(data, item, now) : item,
+      isChanged(item.id) ? { ...item, doses: listVoiceDoses(data, item, now) } : item,
     ),
   };
 }

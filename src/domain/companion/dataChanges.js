@@ -1,5 +1,7 @@
 // Data is immutable, so these compare references first and read only what a commit replaced.
 
+import { listEvents } from 'domain/eventSeries';
+
 /** The fields of a medication that a dose can change. No limit reads them. */
 const DOSE_DEPENDENT_FIELDS = ['stock', 'refillAlertSent', 'waitAlertEnabled'];
 
@@ -24,7 +26,7 @@ function subtractItems(items, otherItems) {
 }
 
 function listUnsharedDoses(data, otherData) {
-  return subtractItems(data.doseEvents.partitions, otherData.doseEvents.partitions).flatMap(({ events }) => events);
+  return listEvents({ partitions: subtractItems(data.doseEvents.partitions, otherData.doseEvents.partitions) });
 }
 
 /** Returns the doses that were added or deleted between previousData and data, and both versions of an edited one. */
