@@ -23,8 +23,9 @@ export function createBrowserFiles() {
       return file ? { uri: URL.createObjectURL(file), fileName: file.name, sizeBytes: file.size } : null;
     },
     readPickedFile: async (uri) => (await fetch(uri)).text(),
-    async shareText({ fileName, mimeType, text }) {
-      await files.shareText({ fileName, mimeType, text });
+    async shareText(file) {
+      await files.shareText(file);
+      const { fileName, mimeType, text } = files.sharedFiles.at(-1);
       downloadFile({ uri: URL.createObjectURL(new Blob([text], { type: mimeType })), fileName });
     },
     /** file.uri is a blob or data URL. */

@@ -33,7 +33,7 @@ function writeBackups(page) {
   return page.evaluate(async (backupFiles) => {
     const { services, store } = globalThis.sincedose;
     services.files.backupTexts.clear();
-    await Promise.all(backupFiles.map(({ fileName, text }) => services.files.writeBackup(fileName, text)));
+    await Promise.all(backupFiles.map(({ fileName, text }) => services.files.writeBackup(fileName, [text])));
     await store.getState().refreshBackups();
   }, BACKUP_FILES);
 }

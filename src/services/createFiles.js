@@ -2,7 +2,10 @@ import { requireNativeModule } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import uniqueId from 'lodash/uniqueId';
 import { Platform } from 'react-native';
+
+import { createTimeSlicer } from 'utils/timeSlicing';
 
 const BACKUP_DIRECTORY_NAME = 'Backups';
 const SHARE_DIRECTORY_NAME = 'Shared';
@@ -25,6 +28,34 @@ function listBackupDirectory() {
 const getBackupFile = (fileName) => new File(Paths.document, BACKUP_DIRECTORY_NAME, fileName);
 const isTemporaryFile = (file) => file.name.endsWith(TEMPORARY_EXTENSION);
 
+/** Resolves with a new temporary file in directory that holds chunks, an iterable of strings. */
+async function writeTemporaryFile(directory, chunks) {
+  const file = new File(directory, uniqueId() + TEMPORARY_EXTENSION);
+  // File.write is synchronous, so one call for a long history would delay a dose.
+  const yieldThread = createTimeSlicer();
+  try {
+    file.create({ overwrite: true });
+    for (const chunk of chunks) {
+      file.write(chunk, { append: true });
+      await yieldThread();
+    }
+    return file;
+  } catch (error) {
+    // On a full disk the partial file would leave no space for the next dose.
+    if (file.exists) {
+      file.delete();
+    }
+    throw error;
+  }
+}
+
+/** Moves the file at uri into the temporary directory. Resolves when the share sheet closes, shared or not. */
+async function shareFile({ uri, fileName, mimeType }) {
+  const file = new File(createDirectory(Paths.cache, SHARE_DIRECTORY_NAME), fileName);
+  await new File(uri).move(file, { overwrite: true });
+  await shareAsync(file.uri, { mimeType });
+}
+
 /** Creates the adapter for the backup directory, the share sheet and the file picker. */
 export function createFiles() {
   return {
@@ -37,39 +68,23 @@ export function createFiles() {
     readBackup: async (fileName) => getBackupFile(fileName).text(),
 
     /** Creates the whole file or none of it. Rejects if fileName exists. */
-    async writeBackup(fileName, text) {
+    async writeBackup(fileName, chunks) {
       const directory = createDirectory(Paths.document, BACKUP_DIRECTORY_NAME);
       await requireNativeModule('Sincedose').excludeFromBackup(directory.uri);
       // File.write is not atomic. A rename within one directory is.
-      const file = new File(directory, fileName + TEMPORARY_EXTENSION);
-      try {
-        file.write(text);
-        file.rename(fileName);
-      } catch (error) {
-        // On a full disk the partial file would leave no space for the next dose.
-        if (file.exists) {
-          file.delete();
-        }
-        throw error;
-      }
+      const file = await writeTemporaryFile(directory, chunks);
+      file.rename(fileName);
     },
 
     renameBackup: async (fileName, nextFileName) => getBackupFile(fileName).rename(nextFileName),
 
     removeBackup: async (fileName) => getBackupFile(fileName).delete(),
 
-    /** Resolves when the share sheet closes, whether or not the user shared the file. */
-    async shareText({ fileName, mimeType, text }) {
-      const file = new File(createDirectory(Paths.cache, SHARE_DIRECTORY_NAME), fileName);
-      file.write(text);
-      await shareAsync(file.uri, { mimeType });
-    },
+    shareFile,
 
-    /** Moves the file at uri into the temporary directory, and shares it as shareText does. */
-    async shareFile({ uri, fileName, mimeType }) {
-      const file = new File(createDirectory(Paths.cache, SHARE_DIRECTORY_NAME), fileName);
-      await new File(uri).move(file, { overwrite: true });
-      await shareAsync(file.uri, { mimeType });
+    async shareText({ fileName, mimeType, chunks }) {
+      const { uri } = await writeTemporaryFile(createDirectory(Paths.cache, SHARE_DIRECTORY_NAME), chunks);
+      await shareFile({ uri, fileName, mimeType });
     },
 
     /** Resolves with { uri, fileName, sizeBytes } of a temporary copy, or with null if the user cancels. */

@@ -20,3 +20,7 @@ export function formatList(items) {
 export function normalizeText(text) {
   return deburr(text.normalize('NFKD')).toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
 }
+
+export function countUtf8Bytes(text) {
+  return new TextEncoder().encode(text).length;
+}

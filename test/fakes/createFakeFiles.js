@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues';
 
-function countBytes(text) {
-  return new TextEncoder().encode(text).length;
-}
+import { countUtf8Bytes } from 'utils/text';
+
+const joinChunks = (chunks) => [...chunks].join('');
 
 /** Creates an in-memory backup directory, temporary directory, file picker and share sheet. */
 export function createFakeFiles() {
@@ -45,7 +45,7 @@ export function createFakeFiles() {
     if (!nextPickedFile) {
       return null;
     }
-    const { text, fileName = 'import.json', sizeBytes = countBytes(text) } = nextPickedFile;
+    const { text, fileName = 'import.json', sizeBytes = countUtf8Bytes(text) } = nextPickedFile;
     nextPickedFile = null;
     const uri = `file:///picked/${pickedTextsByUri.size}`;
     temporaryFileNames.add(fileName);
@@ -54,9 +54,9 @@ export function createFakeFiles() {
   }
 
   const calls = {
-    listBackups: () => [...backupTexts].map(([fileName, text]) => ({ fileName, sizeBytes: countBytes(text) })),
+    listBackups: () => [...backupTexts].map(([fileName, text]) => ({ fileName, sizeBytes: countUtf8Bytes(text) })),
     readBackup,
-    writeBackup,
+    writeBackup: (fileName, chunks) => writeBackup(fileName, joinChunks(chunks)),
     renameBackup(fileName, nextFileName) {
       writeBackup(nextFileName, readBackup(fileName));
       backupTexts.delete(fileName);
@@ -65,7 +65,7 @@ export function createFakeFiles() {
       readBackup(fileName);
       backupTexts.delete(fileName);
     },
-    shareText: recordShare,
+    shareText: ({ chunks, ...file }) => recordShare({ ...file, text: joinChunks(chunks) }),
     shareFile: recordShare,
     pickFile,
     readPickedFile: (uri) => pickedTextsByUri.get(uri),
@@ -77,7 +77,7 @@ export function createFakeFiles() {
 
     backupTexts,
     temporaryFileNames,
-    /** The argument of each shareText and shareFile call. */
+    /** The argument of each shareText and shareFile call, with chunks joined as text. */
     sharedFiles,
     /** Sets the result of the next pickFile call, which is otherwise cancelled. file is { text, fileName?, sizeBytes? }. */
     setPickedFile(file) {

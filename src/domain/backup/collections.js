@@ -15,7 +15,7 @@ export const COLLECTION_NAMES = Object.keys(RECORD_LABELS);
 /** The collections whose records a tombstone can refer to. */
 export const LIVE_COLLECTION_NAMES = COLLECTION_NAMES.filter((name) => name !== 'tombstones');
 
-/** The number of records that are processed between two calls of onProgress. */
+/** The number of records that are processed between two chances to yield the thread. */
 export const BATCH_SIZE = 200;
 
 export function indexById(records) {

@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk';
-import noop from 'lodash/noop';
 import omit from 'lodash/omit';
 
 import { toCollections } from 'domain/appData';
@@ -14,26 +13,17 @@ export function getExportFileName(time) {
   return `sincedose-${toIsoDate(getLocalDay(time))}.json`;
 }
 
-/** Resolves with data as the JSON of an export or backup. It awaits onProgress() after each batch of records. */
-export async function serializeExport(data, now, onProgress = noop) {
+/** Yields data as the JSON of an export or backup, in chunks, because the whole text can be tens of megabytes. */
+export function* serializeExport(data, exportTime) {
   const reminders = data.reminders.map((reminder) => omit(reminder, 'osNotificationIds'));
   const collections = { ...toCollections(data), reminders };
-  // The parts are joined once, because each join copies tens of megabytes in a long history.
-  const parts = [`{"app":"${APP_ID}","schemaVersion":${SCHEMA_VERSION},"exportedAt":"${toTimestamp(now)}"`];
+  yield `{"app":"${APP_ID}","schemaVersion":${SCHEMA_VERSION},"exportedAt":"${toTimestamp(exportTime)}"`;
   for (const name of COLLECTION_NAMES) {
-    parts.push(`,"${name}":[`);
+    yield `,"${name}":[`;
     for (const [index, batch] of chunk(collections[name], BATCH_SIZE).entries()) {
-      parts.push(index > 0 ? ',' : '', JSON.stringify(batch).slice(1, -1));
-      await onProgress();
+      yield (index > 0 ? ',' : '') + JSON.stringify(batch).slice(1, -1);
     }
-    parts.push(']');
+    yield ']';
   }
-  parts.push(`,"preferences":${JSON.stringify(data.preferences)}}`);
-  return parts.join('');
-}
-
-/** Returns true if two results of serializeExport differ only in exportedAt. */
-export function haveEqualContent(firstText, secondText) {
-  const removeHeader = (text) => text.slice(text.indexOf(`"${COLLECTION_NAMES[0]}"`));
-  return removeHeader(firstText) === removeHeader(secondText);
+  yield `,"preferences":${JSON.stringify(data.preferences)}}`;
 }

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import Papa from 'papaparse';
 
 import { formatDoseTime, RELIEF_LABELS } from 'domain/doseText';
@@ -6,6 +7,8 @@ import { formatNumberInput } from 'utils/numberInput';
 import { MINUTE_MS, toIsoDate } from 'utils/time';
 import { formatClockTime } from 'utils/timeFormat';
 
+const LINE_BREAK = '\r\n';
+const ROWS_PER_CHUNK = 200;
 const LOCALE_24_HOUR = { uses24HourClock: true };
 /** The default pattern of papaparse misses a formula that is followed by a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
@@ -37,19 +40,24 @@ const COLUMNS = [
 const NOTE_COLUMN = { title: 'Note', getValue: ({ dose }) => toTextCell(dose.note) };
 
 /**
- * Returns the doses of the result of createReport as CSV, oldest first. Excel needs the byte order mark to read UTF-8,
- * and expects semicolons where the decimal separator is a comma.
+ * Yields the doses of the result of createReport as chunks of CSV, oldest first. Excel needs the byte order mark to read
+ * UTF-8, and expects semicolons where the decimal separator is a comma.
  */
-export function renderReportCsv({ datedDoses, medicationsById, includesNotes }, locale) {
+export function* renderReportCsv({ datedDoses, medicationsById, includesNotes }, locale) {
   const columns = includesNotes ? [...COLUMNS, NOTE_COLUMN] : COLUMNS;
-  const rows = datedDoses.map(({ dose, day }) => {
-    const source = { dose, day, medication: medicationsById[dose.medicationId], locale };
-    return columns.map(({ getValue }) => getValue(source));
-  });
   const options = {
     delimiter: locale.decimalSeparator === ',' ? ';' : ',',
+    newline: LINE_BREAK,
     quotes: true,
     escapeFormulae: FORMULA_PATTERN,
   };
-  return Papa.BYTE_ORDER_MARK + Papa.unparse([columns.map(({ title }) => title), ...rows], options);
+  function createRow({ dose, day }) {
+    const source = { dose, day, medication: medicationsById[dose.medicationId], locale };
+    return columns.map(({ getValue }) => getValue(source));
+  }
+
+  yield Papa.BYTE_ORDER_MARK + Papa.unparse([columns.map(({ title }) => title)], options);
+  for (const batch of chunk(datedDoses, ROWS_PER_CHUNK)) {
+    yield LINE_BREAK + Papa.unparse(batch.map(createRow), options);
+  }
 }

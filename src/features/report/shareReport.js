@@ -14,8 +14,8 @@ async function sharePdf({ report, baseName, locale, services }) {
 }
 
 function shareCsv({ report, baseName, locale, services }) {
-  const text = renderReportCsv(report, locale);
-  return services.files.shareText({ fileName: `${baseName}.csv`, mimeType: 'text/csv', text });
+  const chunks = renderReportCsv(report, locale);
+  return services.files.shareText({ fileName: `${baseName}.csv`, mimeType: 'text/csv', chunks });
 }
 
 /** Opens the share sheet with report as a file. format is 'pdf' or 'csv'. It rejects with a UserFacingError. */

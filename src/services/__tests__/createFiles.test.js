@@ -33,14 +33,20 @@ describe('backups', () => {
   });
 
   it('lists and reads a written file', async () => {
-    await files.writeBackup('a.json', 'é');
+    await files.writeBackup('a.json', ['é']);
 
     expect(await files.listBackups()).toEqual([{ fileName: 'a.json', sizeBytes: 2 }]);
     expect(await files.readBackup('a.json')).toBe('é');
   });
 
+  it('writes the chunks in order', async () => {
+    await files.writeBackup('a.json', ['[1', ',2', ']']);
+
+    expect(await files.readBackup('a.json')).toBe('[1,2]');
+  });
+
   it('excludes the directory from system backup', async () => {
-    await files.writeBackup('a.json', '{}');
+    await files.writeBackup('a.json', ['{}']);
 
     expect(mockExcludeFromBackup).toHaveBeenCalledWith(backupDirectory.uri);
   });
@@ -52,7 +58,7 @@ describe('backups', () => {
       throw new Error('No space left on device');
     });
 
-    await expect(files.writeBackup('a.json', '{}')).rejects.toThrow('No space left');
+    await expect(files.writeBackup('a.json', ['{}'])).rejects.toThrow('No space left');
 
     expect(backupDirectory.list()).toEqual([]);
   });
@@ -65,7 +71,7 @@ describe('backups', () => {
   });
 
   it('renames a file', async () => {
-    await files.writeBackup('a.json', '{}');
+    await files.writeBackup('a.json', ['{}']);
 
     await files.renameBackup('a.json', 'b.json');
 
@@ -73,7 +79,7 @@ describe('backups', () => {
   });
 
   it('removes a file', async () => {
-    await files.writeBackup('a.json', '{}');
+    await files.writeBackup('a.json', ['{}']);
 
     await files.removeBackup('a.json');
 
@@ -85,10 +91,18 @@ describe('sharing', () => {
   const readSharedFile = () => new File(shareAsync.mock.lastCall[0]).text();
 
   it('shares text as a named file', async () => {
-    await files.shareText({ fileName: 'export.json', mimeType: 'application/json', text: '{}' });
+    await files.shareText({ fileName: 'export.json', mimeType: 'application/json', chunks: ['{}'] });
 
     expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/export\.json$/), { mimeType: 'application/json' });
     expect(await readSharedFile()).toBe('{}');
+  });
+
+  it('does not mix the chunks of two overlapping calls for one name', async () => {
+    const file = { fileName: 'export.json', mimeType: 'application/json', chunks: ['[1', ']'] };
+
+    await Promise.all([files.shareText(file), files.shareText(file)]);
+
+    expect(await readSharedFile()).toBe('[1]');
   });
 
   it('replaces an earlier shared file of the same name', async () => {
@@ -139,8 +153,8 @@ describe('picking', () => {
 });
 
 it('removes every temporary file and no backup', async () => {
-  await files.writeBackup('a.json', '{}');
-  await files.shareText({ fileName: 'export.json', mimeType: 'application/json', text: '{}' });
+  await files.writeBackup('a.json', ['{}']);
+  await files.shareText({ fileName: 'export.json', mimeType: 'application/json', chunks: ['{}'] });
   new File(backupDirectory, 'b.json.tmp').write('{');
   createCacheFile('DocumentPicker', '{}');
   createCacheFile('Print', 'report');

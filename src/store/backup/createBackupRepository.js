@@ -6,11 +6,36 @@ import {
   parseBackupFiles,
 } from 'domain/backup/backupFiles';
 import { hasRecords } from 'domain/backup/collections';
-import { haveEqualContent, serializeExport } from 'domain/backup/exportFile';
+import { serializeExport } from 'domain/backup/exportFile';
+import { countEvents } from 'domain/eventSeries';
 import { requireRecord } from 'domain/records';
-import { createTimeSlicer } from 'store/timeSlicing';
 import { createTaskQueue } from 'utils/taskQueue';
+import { countUtf8Bytes } from 'utils/text';
 import { toTimestamp } from 'utils/time';
+import { createTimeSlicer } from 'utils/timeSlicing';
+
+async function countChunkBytes(chunks) {
+  const yieldThread = createTimeSlicer();
+  let byteCount = 0;
+  for (const chunk of chunks) {
+    byteCount += countUtf8Bytes(chunk);
+    await yieldThread();
+  }
+  return byteCount;
+}
+
+async function matchesText(chunks, text) {
+  const yieldThread = createTimeSlicer();
+  let offset = 0;
+  for (const chunk of chunks) {
+    if (chunk !== text.slice(offset, offset + chunk.length)) {
+      return false;
+    }
+    offset += chunk.length;
+    await yieldThread();
+  }
+  return offset === text.length;
+}
 
 /**
  * Creates the operations on the backup directory, which state.backups mirrors. Call them inside enqueueTask. Its queue
@@ -25,11 +50,14 @@ export function createBackupRepository({ services, log, setState }) {
     return backups;
   }
 
-  async function matchesLatestBackup(backups, kind, text) {
-    const [latestBackup] = listRotatingBackups(backups, kind);
+  /** Compares the sizes first, because reading a backup takes as much memory as the whole history. */
+  async function matchesBackup(data, { fileName, createdAt, sizeBytes }) {
+    const serializeData = () => serializeExport(data, Date.parse(createdAt));
+    if ((await countChunkBytes(serializeData())) !== sizeBytes) {
+      return false;
+    }
     // An unreadable backup matches nothing, so a new one is written.
-    const latestText = latestBackup ? await services.files.readBackup(latestBackup.fileName).catch(() => '') : '';
-    return haveEqualContent(latestText, text);
+    return matchesText(serializeData(), await services.files.readBackup(fileName).catch(() => ''));
   }
 
   async function removeBackups(backups) {
@@ -52,13 +80,13 @@ export function createBackupRepository({ services, log, setState }) {
     }
     const now = Date.now();
     const earlierBackups = await refreshBackups();
-    const text = await serializeExport(data, now, createTimeSlicer());
-    if (await matchesLatestBackup(earlierBackups, kind, text)) {
+    const [latestBackup] = listRotatingBackups(earlierBackups, kind);
+    if (latestBackup && (await matchesBackup(data, latestBackup))) {
       return;
     }
     const fileName = formatBackupFileName({ kind, createdAt: toTimestamp(now), id: services.createId() });
-    await services.files.writeBackup(fileName, text);
-    log.info('Backup written', { characterCount: text.length });
+    await services.files.writeBackup(fileName, serializeExport(data, now));
+    log.info('Backup written', { doseCount: countEvents(data.doseEvents) });
     const expiredBackups = listExpiredBackups(earlierBackups, kind).filter(({ id }) => id !== protectedBackupId);
     await removeBackups(expiredBackups).catch(() => log.warn('Expired backups could not be removed'));
   }

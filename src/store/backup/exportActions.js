@@ -1,6 +1,5 @@
 import { EXPORT_MIME_TYPE, getExportFileName, serializeExport } from 'domain/backup/exportFile';
 import { createFailureHandler, FREE_SPACE_HINT } from 'store/backup/createFailureHandler';
-import { createTimeSlicer } from 'store/timeSlicing';
 import { toTimestamp } from 'utils/time';
 
 export function createExportActions({ services, log, getState }, repository) {
@@ -9,20 +8,19 @@ export function createExportActions({ services, log, getState }, repository) {
     `Couldn’t share the file. ${FREE_SPACE_HINT}`,
   );
 
-  function shareExport(text, time) {
-    return services.files.shareText({ fileName: getExportFileName(time), mimeType: EXPORT_MIME_TYPE, text });
+  function shareExport(chunks, time) {
+    return services.files.shareText({ fileName: getExportFileName(time), mimeType: EXPORT_MIME_TYPE, chunks });
   }
 
   async function exportData() {
     const now = Date.now();
-    const text = await serializeExport(getState().data, now, createTimeSlicer());
-    await shareExport(text, now).catch(handleFailure);
+    await shareExport(serializeExport(getState().data, now), now).catch(handleFailure);
     await getState().updatePreferences({ lastExportAt: toTimestamp(now) });
   }
 
   async function shareBackup(backup) {
     const text = await repository.enqueueTask(() => repository.readBackup(backup.id)).catch(handleFailure);
-    await shareExport(text, Date.parse(backup.createdAt)).catch(handleFailure);
+    await shareExport([text], Date.parse(backup.createdAt)).catch(handleFailure);
   }
 
   return {

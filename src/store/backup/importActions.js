@@ -4,7 +4,7 @@ import { applyImport, previewImport } from 'domain/backup/importPlan';
 import { assertIntegrity } from 'domain/backup/validation';
 import { UserFacingError } from 'domain/errors';
 import { createFailureHandler, FREE_SPACE_HINT } from 'store/backup/createFailureHandler';
-import { createTimeSlicer } from 'store/timeSlicing';
+import { createTimeSlicer } from 'utils/timeSlicing';
 
 const STALE_PREVIEW_MESSAGE =
   'A dose was logged after this preview was made, so nothing was changed. Go back and start again.';

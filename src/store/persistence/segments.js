@@ -2,6 +2,7 @@
 // event series ("doseEvents/2027-01"). It is stored as one or more shards, each a JSON array of records.
 
 import { LIST_COLLECTIONS, SERIES_TIME_FIELDS } from 'domain/appData';
+import { countUtf8Bytes } from 'utils/text';
 
 /** Android cannot read a value over about 2 MB. */
 export const MAX_SHARD_BYTES = 500_000;
@@ -46,7 +47,7 @@ export function assembleAppData(emptyData, segments) {
 
 function fitsInShard(json) {
   // A UTF-16 code unit is at most 3 bytes in UTF-8, so most shards need no encoding.
-  return json.length * 3 <= MAX_SHARD_BYTES || new TextEncoder().encode(json).length <= MAX_SHARD_BYTES;
+  return json.length * 3 <= MAX_SHARD_BYTES || countUtf8Bytes(json) <= MAX_SHARD_BYTES;
 }
 
 /** Returns records as JSON arrays of at most MAX_SHARD_BYTES each. */

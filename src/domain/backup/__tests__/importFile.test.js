@@ -29,7 +29,7 @@ it('parses an export into the data that was exported', async () => {
     fc.asyncProperty(collectionsArbitrary, async (collections) => {
       const data = createAppData(collections);
 
-      const file = await parseImportFile(await serializeExport(data, NOW));
+      const file = await parseImportFile([...serializeExport(data, NOW)].join(''));
 
       expect(file.collections).toEqual(toCollections(data));
     }),
@@ -39,7 +39,7 @@ it('parses an export into the data that was exported', async () => {
 it('serialises a collection that spans several batches', async () => {
   const data = createAppData(generateHistory({ yearCount: 0.1 }));
 
-  const { doseEvents } = JSON.parse(await serializeExport(data, NOW));
+  const { doseEvents } = JSON.parse([...serializeExport(data, NOW)].join(''));
 
   expect(doseEvents).toEqual(toCollections(data).doseEvents);
 });

@@ -52,6 +52,29 @@ it('skips data that has not changed since the latest one', async () => {
   expect(listBackups(store, 'daily')).toMatchObject([{ createdAt: toTimestamp(NOW) }]);
 });
 
+it('is written after a change that keeps the size of the file', async () => {
+  const { store, medicationId } = await createStoreWithMedication({ nickname: 'First' });
+  await store.getState().saveDailyBackup();
+  jest.setSystemTime(NOW + DAY_MS);
+  await store.getState().updateMedication(medicationId, { nickname: 'Other' });
+
+  await store.getState().saveDailyBackup();
+
+  const [latestBackup, earlierBackup] = listBackups(store, 'daily');
+  expect(latestBackup).toMatchObject({ createdAt: toTimestamp(NOW + DAY_MS), sizeBytes: earlierBackup.sizeBytes });
+});
+
+it('skips unchanged data that holds multi-byte characters', async () => {
+  const context = await createStoreWithMedication({ nickname: 'Café 💊' });
+  await context.store.getState().saveDailyBackup();
+  jest.setSystemTime(NOW + DAY_MS);
+  const { store } = await restartStore(context.services);
+
+  await store.getState().saveDailyBackup();
+
+  expect(listBackups(store, 'daily')).toHaveLength(1);
+});
+
 it('is not written while autoBackup is off', async () => {
   const { store } = await createStoreWithMedication();
   await store.getState().updatePreferences({ autoBackup: false });

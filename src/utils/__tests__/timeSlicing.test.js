@@ -1,4 +1,4 @@
-import { createTimeSlicer } from 'store/timeSlicing';
+import { createTimeSlicer } from 'utils/timeSlicing';
 
 beforeEach(() => jest.useFakeTimers());
 
