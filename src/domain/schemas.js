@@ -38,12 +38,17 @@ function createIntegerSchema(minimum, maximum) {
 
 export const idSchema = z.guid().toLowerCase();
 
+/** text is a valid ISO 8601 time. This app's own files already hold the toISOString form, which needs no Date. */
+function normalizeTimestamp(text) {
+  return text.length === EPOCH_TIMESTAMP.length && text.endsWith('Z') ? text : toTimestamp(text);
+}
+
 /** Accepts any UTC offset, also as +0100, and a space for the T. Yields the toISOString form, which sorts as text. */
 export const timestampSchema = z
   .string()
   .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .check(z.iso.datetime({ offset: true }))
-  .transform(toTimestamp)
+  .transform(normalizeTimestamp)
   .refine((timestamp) => timestamp >= EPOCH_TIMESTAMP, 'Choose a date from 1970 to 9999.');
 
 export const amountSchema = z

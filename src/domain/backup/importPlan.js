@@ -40,7 +40,7 @@ function countMissingRecords(records, resultRecords) {
   return records.filter(({ id }) => !resultById.has(id)).length;
 }
 
-/** Returns a summary of what applyImport would change. */
+/** Returns the result of applyImport as collections, with a summary of what it changes. */
 export function previewImport(local, file, mode) {
   const result = applyImport(local, file, mode);
   const diffs = mapCollections(COLLECTION_NAMES, (name) => diffRecords(local[name], result[name]));
@@ -51,6 +51,7 @@ export function previewImport(local, file, mode) {
   const hasPreferenceChanges = !isEqual(local.preferences, result.preferences);
 
   return {
+    collections: result,
     /** { added, updated, removed } for each collection. */
     changeCounts,
     hasPreferenceChanges,

@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy';
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import upperFirst from 'lodash/upperFirst';
+import * as z from 'zod';
 
 import { BATCH_SIZE, COLLECTION_NAMES, LIVE_COLLECTION_NAMES, RECORD_LABELS } from 'domain/backup/collections';
 import { RECORD_SCHEMAS } from 'domain/backup/recordSchemas';
@@ -47,9 +48,10 @@ export async function parseRecords(document, onProgress) {
   const collections = {};
   let parsedCount = 0;
   for (const name of COLLECTION_NAMES) {
+    const schema = z.compile(RECORD_SCHEMAS[name]);
     collections[name] = [];
     for (const [index, record] of document[name].entries()) {
-      collections[name].push(parseFileValue(RECORD_SCHEMAS[name], record, () => describeRecord(name, index)));
+      collections[name].push(parseFileValue(schema, record, () => describeRecord(name, index)));
       parsedCount += 1;
       if (parsedCount % BATCH_SIZE === 0) {
         await onProgress(parsedCount / totalCount);

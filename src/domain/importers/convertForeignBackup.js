@@ -3,6 +3,7 @@
 // The draft is then fitted to this app's bounds, with a notice for whatever that skips or changes.
 
 import groupBy from 'lodash/groupBy';
+import * as z from 'zod';
 
 import { APP_ID } from 'domain/backup/exportFile';
 import { parseFileValue } from 'domain/backup/validation';
@@ -51,6 +52,6 @@ export function convertForeignBackup(parsedJson) {
     return null;
   }
   const { sourceName, schema, readDraft } = format;
-  const backup = parseFileValue(schema, parsedJson, () => `This ${sourceName} backup`);
+  const backup = parseFileValue(z.compile(schema), parsedJson, () => `This ${sourceName} backup`);
   return convertDraft(readDraft(backup), sourceName);
 }

@@ -9,9 +9,10 @@ import { createTimeSlicer } from 'utils/timeSlicing';
 const STALE_PREVIEW_MESSAGE =
   'A dose was logged after this preview was made, so nothing was changed. Go back and start again.';
 
-async function createImportedData(localData, file, mode) {
+/** Resolves with data after the import. The preview's result holds only if data has not changed since it was made. */
+async function createImportedData(data, { file, localData, previews }, mode) {
   const yieldThread = createTimeSlicer();
-  const collections = applyImport(toCollections(localData), file, mode);
+  const collections = data === localData ? previews[mode].collections : applyImport(toCollections(data), file, mode);
   await yieldThread();
   assertIntegrity(collections);
   await yieldThread();
@@ -57,7 +58,8 @@ export function createImportActions({ services, log, getState, enqueueAction, co
     return { source, file, localData, salvage, previews };
   }
 
-  async function importIntoCurrentData({ source, file, localData }, mode) {
+  async function importIntoCurrentData(preparedImport, mode) {
+    const { source, localData } = preparedImport;
     const { data } = getState();
     // Replace may remove only the doses that the user saw in the preview.
     if (mode === 'replace' && data.doseEvents !== localData.doseEvents) {
@@ -66,7 +68,7 @@ export function createImportActions({ services, log, getState, enqueueAction, co
     await repository
       .enqueueTask(() => repository.saveBackup('safety', data, source.backupId))
       .catch(handleBackupFailure);
-    await commitData(await createImportedData(data, file, mode), 'replace');
+    await commitData(await createImportedData(data, preparedImport, mode), 'replace');
   }
 
   /** Backs up the current data, then commits preparedImport once. mode is 'merge' or 'replace'. */
@@ -74,7 +76,7 @@ export function createImportActions({ services, log, getState, enqueueAction, co
     const { file, salvage } = preparedImport;
     return enqueueAction(async () => {
       if (isRecovering()) {
-        await recovery.endRecovery(salvage, await createImportedData(salvage.data, file, mode));
+        await recovery.endRecovery(salvage, await createImportedData(salvage.data, preparedImport, mode));
       } else {
         await importIntoCurrentData(preparedImport, mode);
       }
