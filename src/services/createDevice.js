@@ -1,4 +1,4 @@
-import { reloadAppAsync } from 'expo';
+import { reloadAppAsync, requireNativeModule } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
 import noop from 'lodash/noop';
@@ -25,6 +25,8 @@ export function createDevice() {
 
   return {
     settingsStore,
+    /** Returns the offset of the system's time zone at time. After travel, Date keeps the zone of the launch. */
+    getSystemUtcOffsetMinutes: (time) => requireNativeModule('Sincedose').getSystemUtcOffsetMinutes(time),
     announceText: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
     openUrl: (url) => Linking.openURL(url),
     reloadApp: reloadAppAsync,

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { US_LOCALE } from 'test/builders';
+import { getUtcOffsetMinutes } from 'utils/time';
 
 /** Change a setting with settingsStore.setState, for example { appState: 'background' }. */
 export function createFakeDevice(settings = {}) {
@@ -16,6 +17,11 @@ export function createFakeDevice(settings = {}) {
     announcements: [],
     openedUrls: [],
     reloadCount: 0,
+    /** Set it to simulate travel. While it is null, the system has the same time zone as Date. */
+    systemUtcOffsetMinutes: null,
+    getSystemUtcOffsetMinutes(time) {
+      return device.systemUtcOffsetMinutes ?? getUtcOffsetMinutes(time);
+    },
     announceText(text) {
       device.announcements.push(text);
     },

@@ -1,9 +1,11 @@
+import { requireNativeModule } from 'expo';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import { createDevice } from 'services/createDevice';
-import { GERMAN_LOCALE } from 'test/builders';
+import { GERMAN_LOCALE, NOW } from 'test/builders';
 
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true }));
 jest.mock('expo-localization', () => ({
   Weekday: jest.requireActual('expo-localization').Weekday,
@@ -27,4 +29,11 @@ it('reads the time zone again on return to the foreground', () => {
   handleAppState('active');
 
   expect(settingsStore.getState()).toMatchObject({ appState: 'active', timeZone: 'Asia/Tokyo' });
+});
+
+it("reads the system's UTC offset from the native module", () => {
+  const nativeModule = { getSystemUtcOffsetMinutes: (time) => time === NOW && 345 };
+  requireNativeModule.mockImplementation((name) => name === 'Sincedose' && nativeModule);
+
+  expect(createDevice().getSystemUtcOffsetMinutes(NOW)).toBe(345);
 });

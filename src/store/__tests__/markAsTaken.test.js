@@ -228,30 +228,40 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 });
 
 describe('a repeating reminder after travel, while Date still has the old zone', () => {
-  /** Presses the reminder at 23:00 in New York, and again at timestamp in timeZone. */
-  async function pressBeforeAndAfterTravel(timeZone, timestamp) {
+  /** Presses the reminder at 23:00 in New York, and again at timestamp in a zone with utcOffsetMinutes. */
+  async function pressBeforeAndAfterTravel(utcOffsetMinutes, timestamp) {
     const app = await createStoreWithScheduler({ medications: [medication], reminders: [reminder] });
     const notification = await deliverNextNotification(app.scheduler);
     await app.scheduler.pressAction(notification);
     jest.setSystemTime(Date.parse(timestamp));
-    app.services.device.settingsStore.setState({ timeZone });
+    app.services.device.systemUtcOffsetMinutes = utcOffsetMinutes;
     await app.scheduler.pressAction(notification);
     return { ...app, notification };
   }
 
   describe.each([
+    ['Europe/London', '2027-01-10T23:01:00+00:00', 0],
     ['Europe/Berlin', '2027-01-10T23:01:30+01:00', 60],
     ['Asia/Kolkata', '2027-01-11T00:10:00+05:30', 330],
+    ['Pacific/Kiritimati', '2027-01-10T23:01:00+14:00', 840],
     ['America/Los_Angeles', '2027-01-09T23:01:00-08:00', -480],
-  ])('to %s', (timeZone, timestamp, expectedOffsetMinutes) => {
+  ])('to %s', (timeZone, timestamp, utcOffsetMinutes) => {
     it('logs the next occurrence at the new offset', async () => {
-      const { store } = await pressBeforeAndAfterTravel(timeZone, timestamp);
+      const { store } = await pressBeforeAndAfterTravel(utcOffsetMinutes, timestamp);
 
-      expect(listDoses(store).map((dose) => dose.utcOffsetMinutes)).toEqual([-300, expectedOffsetMinutes]);
+      expect(listDoses(store).map((dose) => dose.utcOffsetMinutes)).toEqual([-300, utcOffsetMinutes]);
+    });
+
+    it('adds no dose when the press arrives again before the reload', async () => {
+      const { store, scheduler, notification } = await pressBeforeAndAfterTravel(utcOffsetMinutes, timestamp);
+
+      await scheduler.pressAction(notification);
+
+      expect(listDoses(store)).toHaveLength(2);
     });
 
     it('adds no dose when the press arrives again after the reload', async () => {
-      const { services, store, scheduler, notification } = await pressBeforeAndAfterTravel(timeZone, timestamp);
+      const { services, store, scheduler, notification } = await pressBeforeAndAfterTravel(utcOffsetMinutes, timestamp);
       setTimeZone(timeZone);
       const reloadedStore = await launchStore(services);
 
@@ -259,11 +269,5 @@ describe('a repeating reminder after travel, while Date still has the old zone',
 
       expect(listDoses(reloadedStore)).toEqual(listDoses(store));
     });
-  });
-
-  it('logs at the old offset if Intl does not know the new zone', async () => {
-    const { store } = await pressBeforeAndAfterTravel('Unknown/Zone', '2027-01-10T23:01:00-05:00');
-
-    expect(listDoses(store).map((dose) => dose.utcOffsetMinutes)).toEqual([-300, -300]);
   });
 });

@@ -1,7 +1,6 @@
 import { createDoseRequest } from 'domain/reminders/doseRequest';
 import { getAlreadyLoggedText, getDoseLoggedText, getDoseNotLoggedText } from 'domain/reminders/notificationText';
-import { getZoneOffsetMinutes } from 'domain/reminders/zoneOffset';
-import { getUtcOffsetMinutes, MINUTE_MS } from 'utils/time';
+import { MINUTE_MS } from 'utils/time';
 
 /** The system can report one press twice. A duplicate within this time of its dose is such a report. */
 const REDELIVERY_WINDOW_MS = MINUTE_MS;
@@ -9,19 +8,6 @@ const REDELIVERY_WINDOW_MS = MINUTE_MS;
 /** Creates the handler of "Mark as taken". It can run without a screen, so it reports its result in a notification. */
 export function createMarkAsTakenHandler({ services, log, getState, waitUntilIdle }) {
   const { device, notificationScheduler: scheduler } = services;
-
-  /** After travel, Date keeps the zone of the launch until the app reloads. */
-  function getPhoneOffsetMinutes(time) {
-    const { timeZone } = device.settingsStore.getState();
-    if (timeZone !== device.settingsStore.getInitialState().timeZone) {
-      try {
-        return getZoneOffsetMinutes(time, timeZone);
-      } catch {
-        log.warn('The offset of the new time zone could not be read');
-      }
-    }
-    return getUtcOffsetMinutes(time);
-  }
 
   /** Logs request, and resolves with the text that reports the result, or null if the user has already seen it. */
   async function logAndDescribeDose(request, { action, pressTime }) {
@@ -44,7 +30,7 @@ export function createMarkAsTakenHandler({ services, log, getState, waitUntilIdl
   return async (press) => {
     // The limit check must count the doses from Siri and the watch.
     await getState().drainInbox();
-    const request = createDoseRequest(getState().data, press, getPhoneOffsetMinutes(press.pressTime));
+    const request = createDoseRequest(getState().data, press, device.getSystemUtcOffsetMinutes(press.pressTime));
     const text = await logAndDescribeDose(request, press);
     if (text) {
       await scheduler
