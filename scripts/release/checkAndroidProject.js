@@ -9,6 +9,7 @@ const { android } = require('../../app.config');
 const { generateNativeProject, PROJECT_DIRECTORY, runAutolinking } = require('./expoCommands');
 
 const MODULE_SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/sincedose/android/src');
+const WEAR_SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'targets/wear/src/main');
 
 describe('Android project', async () => {
   const directory = generateNativeProject('android', { SINCEDOSE_WEAR_OS: '1' });
@@ -97,6 +98,19 @@ describe('Android project', async () => {
     const [, wearPath] = readText('settings.gradle').match(/project\(':wear'\)\.projectDir = .*'(.+)'/);
 
     assert.match(readText(`${wearPath}/src/main/AndroidManifest.xml`), /android\.hardware\.type\.watch/);
+  });
+
+  it('starts the Wear OS app with its launcher icon at 48 dp on black', async () => {
+    const readWearXml = (filePath) => readXml(path.join(WEAR_SOURCE_DIRECTORY, filePath));
+    const [wearApplication] = (await readWearXml('AndroidManifest.xml')).manifest.application;
+    const name = wearApplication.activity[0].$['android:theme'].replace('@style/', '');
+    const theme = AndroidConfig.Styles.getStylesGroupAsObject(await readWearXml('res/values/styles.xml'), { name });
+    const drawable = await readWearXml(`res/${theme.windowSplashScreenAnimatedIcon.replace('@', '')}.xml`);
+    const icon = drawable['layer-list'].item[0].$;
+
+    assert.equal(icon['android:drawable'], wearApplication.$['android:icon']);
+    assert.deepEqual([icon['android:width'], icon['android:height']], ['48dp', '48dp']);
+    assert.equal(theme.windowSplashScreenBackground, '@android:color/black');
   });
 
   it("links the phone's side of the watch connection", () => {

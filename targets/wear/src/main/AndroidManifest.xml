@@ -7,11 +7,15 @@
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:icon="@mipmap/ic_launcher"
     android:label="Sincedose"
-    android:theme="@android:style/Theme.DeviceDefault">
+    android:theme="@style/AppTheme">
 
     <meta-data android:name="com.google.android.wearable.standalone" android:value="false" />
 
-    <activity android:name=".MainActivity" android:exported="true" android:taskAffinity="">
+    <activity
+      android:name=".MainActivity"
+      android:exported="true"
+      android:taskAffinity=""
+      android:theme="@style/SplashTheme">
       <intent-filter>
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
