@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useAppStore } from 'contexts/AppContext';
 import { EMPTY_HISTORY_FILTER, getHistoryPage, HISTORY_PAGE_SIZE } from 'domain/history/historyPage';
@@ -19,6 +19,15 @@ function omitMissingMedication(filter, data) {
   return isMissing ? { ...filter, medicationId: null } : filter;
 }
 
+/** Memoized apart from the controls' state, so that a keystroke does not search before its deferred render. */
+function useHistoryPage(data, { filter, minEntryCount }, today) {
+  return useMemo(() => {
+    const appliedFilter = omitMissingMedication(filter, data);
+    const { days, entryCount, hasMore } = getHistoryPage(data, appliedFilter, { today, minEntryCount });
+    return { appliedFilter, rows: listHistoryRows(days), entryCount, hasMore };
+  }, [data, filter, minEntryCount, today]);
+}
+
 /** The filter and the rows of the History tab. Each new params object, { medicationId?, day? }, resets the filter. */
 export function useHistory(params) {
   const data = useStoreWhileFocused(selectData);
@@ -30,8 +39,7 @@ export function useHistory(params) {
 
   // The controls show a change at once, and the rows follow in a render that the next keystroke can interrupt.
   const deferredState = useDeferredValue(state);
-  const appliedFilter = omitMissingMedication(deferredState.filter, data);
-  const page = getHistoryPage(data, appliedFilter, { today, minEntryCount: deferredState.minEntryCount });
+  const page = useHistoryPage(data, deferredState, today);
 
   function updateFilter(changes) {
     setState((current) => ({
@@ -52,8 +60,8 @@ export function useHistory(params) {
     today,
     filter: omitMissingMedication(state.filter, data),
     /** The filter that produced rows. */
-    appliedFilter,
-    rows: listHistoryRows(page.days),
+    appliedFilter: page.appliedFilter,
+    rows: page.rows,
     hasMoreRows: page.hasMore,
     updateFilter,
     loadMoreRows,
