@@ -28,6 +28,11 @@ export function Chip({ label, isSelected, role = 'radio', color, hasDot = false,
   );
 }
 
+/** The Chip of one option of a ChipGroup. */
+export function OptionChip({ value, label, spokenLabel = label, onSelect, ...props }) {
+  return <Chip label={label} aria-label={spokenLabel} onPress={() => onSelect(value)} {...props} />;
+}
+
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     target: { minWidth: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
