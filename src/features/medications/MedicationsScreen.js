@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { EmptyState, IconButton, ListCard, ListRow, TabScreen, Text } from 'components/ui';
 import { useAppStore } from 'contexts/AppContext';
 import { useTheme } from 'contexts/ThemeContext';
@@ -8,6 +10,9 @@ import { MedicationCard } from 'features/medications/components/MedicationCard';
 import { InboxNotices } from 'features/voice/components/InboxNotices';
 import { useModal } from 'hooks/useModal';
 import { selectActiveMedications, selectArchivedMedications } from 'store/selectors';
+
+/** The first frame after a launch draws only as many cards as a screen can hold. */
+const FIRST_FRAME_CARD_COUNT = 5;
 
 export function MedicationsScreen({ navigation }) {
   const medications = useAppStore(selectActiveMedications);
@@ -51,10 +56,11 @@ export function MedicationsScreen({ navigation }) {
 function MedicationList({ medications, onOpenLogSheet }) {
   // With large text the timeline comes last, so that the first badge is on the screen without scrolling.
   const { isStacked } = useTheme();
+  const cardCount = useDeferredValue(Infinity, FIRST_FRAME_CARD_COUNT);
   return (
     <>
       {!isStacked && <DoseTimeline />}
-      {medications.map((medication) => (
+      {medications.slice(0, cardCount).map((medication) => (
         <MedicationCard key={medication.id} medication={medication} onOpenLogSheet={onOpenLogSheet} />
       ))}
       <Text variant="secondary" color="onSurfaceVariant" align="center">
