@@ -26,7 +26,8 @@ export function TabBar({ state, navigation, insets }) {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
   const reportLayout = useContext(TabBarLayoutCallbackContext);
-  const [centersByIndex, setCentersByIndex] = useState({});
+  const [centersByName, setCentersByName] = useState({});
+  const selectedRoute = state.routes[state.index];
 
   function selectTab(route, isSelected) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -36,8 +37,8 @@ export function TabBar({ state, navigation, insets }) {
     }
   }
 
-  function storeCenter(index, { x, width }) {
-    setCentersByIndex((centers) => ({ ...centers, [index]: x + width / 2 }));
+  function storeCenter(route, { x, width }) {
+    setCentersByName((centers) => ({ ...centers, [route.name]: x + width / 2 }));
   }
 
   return (
@@ -51,22 +52,23 @@ export function TabBar({ state, navigation, insets }) {
         <View style={styles.surface} />
       </View>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => (
+        {state.routes.map((route) => (
           <Tab
             key={route.key}
-            name={route.name}
-            isSelected={index === state.index}
-            onPress={() => selectTab(route, index === state.index)}
-            onLayout={(event) => storeCenter(index, event.nativeEvent.layout)}
+            route={route}
+            isSelected={route === selectedRoute}
+            onSelect={selectTab}
+            onMeasure={storeCenter}
           />
         ))}
       </View>
-      {state.index in centersByIndex && <Indicator centerX={centersByIndex[state.index]} />}
+      {selectedRoute.name in centersByName && <Indicator centerX={centersByName[selectedRoute.name]} />}
     </View>
   );
 }
 
-function Tab({ name, isSelected, ...props }) {
+function Tab({ route, isSelected, onSelect, onMeasure }) {
+  const { name } = route;
   const { isStacked } = useTheme();
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
@@ -79,7 +81,8 @@ function Tab({ name, isSelected, ...props }) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       style={[styles.tab, isSelected && styles.selectedTab]}
-      {...props}
+      onPress={() => onSelect(route, isSelected)}
+      onLayout={(event) => onMeasure(route, event.nativeEvent.layout)}
     >
       <Icon name={ICONS_BY_TAB[name]} size={20} color={color} />
       {/* Five large labels do not fit side by side. */}
