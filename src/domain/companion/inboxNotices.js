@@ -47,6 +47,6 @@ export function describeInboxNotice({ type, request }, context) {
   if (type === 'medicationDeleted') {
     return { tone: 'error', title: 'A dose wasn’t logged', message: `${sentence}, but its medication was deleted.` };
   }
-  const message = `${sentence}. It’s kept, but not counted until it’s saved. Check your phone’s free space.`;
+  const message = `${sentence}. It counts toward your limits, but isn’t in History yet. Check your phone’s free space.`;
   return { tone: 'error', title: 'A dose isn’t saved yet', message };
 }

@@ -7,7 +7,7 @@ import { AppContext, useAppStore, useLocale } from 'contexts/AppContext';
 import { checkDose } from 'domain/limits/checkDose';
 import { createDoseFormSchema, createInitialValues, toDoseFields } from 'features/doses/doseFormValues';
 import { useSubmit } from 'hooks/useSubmit';
-import { selectData, selectNow } from 'store/selectors';
+import { selectDataWithPendingDoses, selectNow } from 'store/selectors';
 
 const CHECKED_FIELDS = ['amount', 'unit', 'takenAt'];
 
@@ -19,7 +19,7 @@ function listViolations(data, dose, storedDose, now) {
 /** The state of the Log sheet and the dose editor. storedDose is absent for a new dose. */
 export function useDoseForm({ medication, storedDose, prefill, onSave }) {
   const { services, store } = useContext(AppContext);
-  const currentData = useAppStore(selectData);
+  const currentData = useAppStore(selectDataWithPendingDoses);
   const now = useAppStore(selectNow);
   const locale = useLocale();
   const [warning, setWarning] = useState(null);
@@ -36,14 +36,15 @@ export function useDoseForm({ medication, storedDose, prefill, onSave }) {
   async function saveOrWarn(values) {
     store.getState().refreshNow();
     const state = store.getState();
+    const data = selectDataWithPendingDoses(state);
     const dose = toDoseFields(values, { medication, storedDose, now: state.now });
-    const violations = listViolations(state.data, dose, storedDose, state.now);
+    const violations = listViolations(data, dose, storedDose, state.now);
     if (!warning && violations.length > 0) {
       services.haptics.playFeedback('warning');
       setWarning({ dose, violations });
       return;
     }
-    setDataBeforeSave(state.data);
+    setDataBeforeSave(data);
     await onSave(dose, { wasWarned: warning !== null });
   }
 

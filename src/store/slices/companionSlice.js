@@ -1,4 +1,5 @@
 import { parseInboxFile } from 'domain/companion/inboxEntries';
+import { listPendingRequests } from 'domain/companion/pendingDoses';
 import { applyInboxFiles } from 'store/effects/applyInboxFiles';
 import { createSnapshotPublisher } from 'store/effects/createSnapshotPublisher';
 import { createTaskQueue } from 'utils/taskQueue';
@@ -47,11 +48,13 @@ export function createCompanionSlice(context) {
     }
   }
 
-  const startEffect = addEffect(({ trigger }) =>
-    enqueueTask(() =>
-      trigger === 'commit' ? publishChanges() : processInbox({ discardsEntries: trigger === 'erase' }),
-    ),
-  );
+  function handleTrigger(trigger) {
+    // A commit shows that storage works again, so it retries the pending doses.
+    const needsDrain = trigger !== 'commit' || listPendingRequests(getState().inboxNotices).length > 0;
+    return needsDrain ? processInbox({ discardsEntries: trigger === 'erase' }) : publishChanges();
+  }
+
+  const startEffect = addEffect(({ trigger }) => enqueueTask(() => handleTrigger(trigger)));
   const requestInboxDrain = () => startEffect('inbox');
   services.companion.onInboxChange(requestInboxDrain);
 

@@ -8,13 +8,13 @@ import { useMedicationColor } from 'contexts/ThemeContext';
 import { getMedicationStatus, getWaitProgress } from 'domain/limits/status';
 import { explainStatus } from 'domain/limits/violationText';
 import { WaitAlertButton } from 'features/reminders/components/WaitAlertButton';
-import { selectData, selectNow } from 'store/selectors';
+import { selectDataWithPendingDoses, selectNow } from 'store/selectors';
 
 export function StatusCard({ medication }) {
   const now = useAppStore(selectNow);
   const locale = useLocale();
   const color = useMedicationColor(medication);
-  const status = getMedicationStatus(useAppStore(selectData), medication, now);
+  const status = getMedicationStatus(useAppStore(selectDataWithPendingDoses), medication, now);
 
   return (
     <Card>

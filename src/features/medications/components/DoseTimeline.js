@@ -9,7 +9,7 @@ import { getSymbolIcon } from 'domain/appearance';
 import { findMedication } from 'domain/records';
 import { listTimelineDoses, listTimelineMarkers, listTimelineTicks } from 'domain/timeline';
 import { createStyles, MARKER_SIZE } from 'features/medications/components/DoseTimeline.style';
-import { selectData, selectNow } from 'store/selectors';
+import { selectDataWithPendingDoses, selectNow } from 'store/selectors';
 import { SPACING } from 'styles/theme';
 import { formatCount } from 'utils/text';
 
@@ -19,7 +19,7 @@ export function DoseTimeline() {
   const navigation = useNavigation();
   const { isStacked } = useTheme();
   const styles = useStyles(createStyles);
-  const data = useAppStore(selectData);
+  const data = useAppStore(selectDataWithPendingDoses);
   const now = useAppStore(selectNow);
   const { uses24HourClock } = useLocale();
   // The window, less the padding of the screen and of this card on both sides.

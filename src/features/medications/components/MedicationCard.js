@@ -12,12 +12,17 @@ import { getDisplayName } from 'domain/records';
 import { LogButton } from 'features/doses/components/LogButton';
 import { styles } from 'features/medications/components/MedicationCard.style';
 import { describeMedicationCard } from 'features/medications/describeMedicationCard';
-import { selectData, selectNow } from 'store/selectors';
+import { selectDataWithPendingDoses, selectNow } from 'store/selectors';
 
 const MAX_NAME_LENGTH_BESIDE_BUTTON = 32;
 
 export function MedicationCard({ medication, onOpenLogSheet }) {
-  const content = describeMedicationCard(useAppStore(selectData), medication, useAppStore(selectNow), useLocale());
+  const content = describeMedicationCard(
+    useAppStore(selectDataWithPendingDoses),
+    medication,
+    useAppStore(selectNow),
+    useLocale(),
+  );
   return <MemoizedCardView medication={medication} onOpenLogSheet={onOpenLogSheet} {...content} />;
 }
 

@@ -8,7 +8,7 @@ import { createGroupScope, listEntries } from 'domain/limits/scopes';
 import { listScopeUsages } from 'domain/limits/usage';
 import { formatAmount } from 'domain/units';
 import { getNameWithArchiveState } from 'domain/records';
-import { selectData, selectNow } from 'store/selectors';
+import { selectDataWithPendingDoses, selectNow } from 'store/selectors';
 import { formatCount } from 'utils/text';
 
 function describeMember({ medication, amountPerUnit }, group) {
@@ -18,7 +18,7 @@ function describeMember({ medication, amountPerUnit }, group) {
 
 export function SharedLimitCard({ group, onEdit }) {
   const { isStacked } = useTheme();
-  const data = useAppStore(selectData);
+  const data = useAppStore(selectDataWithPendingDoses);
   const now = useAppStore(selectNow);
   const scope = createGroupScope(data, group);
   const usages = listScopeUsages(scope, listEntries(data, scope, now), now, now);

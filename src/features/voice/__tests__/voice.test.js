@@ -5,7 +5,7 @@ import { buildDose, buildMedication } from 'test/builders';
 import { buildInboxEntry } from 'test/companionFixtures';
 import { listDoses } from 'test/createTestStore';
 import { createFakeServices } from 'test/fakes/createFakeServices';
-import { advanceTime, enterText, openTab, pressButton, renderApp, settleApp } from 'test/renderApp';
+import { advanceTime, enterText, longPressButton, openTab, pressButton, renderApp, settleApp } from 'test/renderApp';
 
 const ibuprofen = buildMedication({ minIntervalHours: 6 });
 const syrups = ['Day syrup', 'Night syrup'].map((clinicalName) =>
@@ -130,4 +130,40 @@ it('shows the limit that a watch dose crossed until the user dismisses it', asyn
   await pressButton('Dismiss');
 
   expect(screen.queryByText(/^Sooner than your spacing/)).toBeNull();
+});
+
+describe('a watch dose that could not be saved', () => {
+  async function renderWithPendingDose() {
+    const app = await renderApp({ medications: [ibuprofen] });
+    app.services.storage.failWhen(() => true);
+    await act(async () => app.services.companion.addInboxEntry(buildInboxEntry(ibuprofen)));
+    await settleApp();
+    app.services.storage.stopFailing();
+    return app;
+  }
+
+  it('counts toward the badge', async () => {
+    await renderWithPendingDose();
+
+    expect(screen.getByText('A dose isn’t saved yet')).toBeOnTheScreen();
+    expect(screen.getByText('Wait 6h')).toBeOnTheScreen();
+  });
+
+  it('counts toward the warning of the Log sheet', async () => {
+    await renderWithPendingDose();
+    await pressButton('Log Ibuprofen');
+
+    await pressButton('Save 2 tablets');
+
+    expect(screen.getByRole('button', { name: 'Log anyway' })).toBeOnTheScreen();
+  });
+
+  it('is saved after a quick log, with the warning that both doses cause', async () => {
+    const { store } = await renderWithPendingDose();
+
+    await longPressButton('Log Ibuprofen');
+
+    expect(listDoses(store).map(({ source }) => source)).toEqual(['watch', 'quicklog']);
+    expect(screen.getByText(/^Sooner than your spacing/)).toBeOnTheScreen();
+  });
 });

@@ -8,7 +8,7 @@ import { useStyles } from 'contexts/ThemeContext';
 import { formatAmount, toSpokenText } from 'domain/units';
 import { resolveCommand } from 'domain/voice/resolveCommand';
 import { StatusHeader } from 'features/doses/components/SheetHeader';
-import { selectData, selectNow } from 'store/selectors';
+import { selectDataWithPendingDoses, selectNow } from 'store/selectors';
 import { RADII, SPACING } from 'styles/theme';
 
 /** runner is the result of useCommandRunner. */
@@ -22,7 +22,7 @@ export function CommandSheet({ runner: { modal, runCommand } }) {
 
 /** Resolves command on each render, so that an answer that is left open stays current. */
 function CommandResponse({ command, onRun, onClose }) {
-  const data = useAppStore(selectData);
+  const data = useAppStore(selectDataWithPendingDoses);
   const now = useAppStore(selectNow);
   const locale = useLocale();
   const { type, text, dose, medications } = resolveCommand(command, { data, now, locale });
