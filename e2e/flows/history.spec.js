@@ -49,3 +49,18 @@ test('loads earlier months while it scrolls to the first dose', async ({ page })
 
   await expect(page.getByRole('heading', { name: /, Jul \d+/ }).first()).toBeVisible();
 });
+
+test('loads earlier months while scroll events interrupt a slow render', async ({ page }) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+
+  await page.getByRole('main').evaluate(async (main) => {
+    const list = [...main.querySelectorAll('div')].find((element) => getComputedStyle(element).overflowY === 'auto');
+    while (list.isConnected && !list.textContent.includes('Tap a dose to edit it')) {
+      list.scrollTop += 1500;
+      await new Promise(requestAnimationFrame);
+    }
+  });
+
+  await expect(page.getByText('Tap a dose to edit it')).toBeAttached();
+});

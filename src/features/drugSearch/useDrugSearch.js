@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from 'contexts/AppContext';
 import { listCompletions } from 'domain/drugs/completions';
 import { listRankedProducts } from 'domain/drugs/products';
+import { useDebouncedValue } from 'hooks/useDebouncedValue';
 import { normalizeText } from 'utils/text';
 
 const MIN_QUERY_LENGTH = 2;
@@ -11,12 +12,7 @@ const DEBOUNCE_MS = 300;
 /** Returns text once it has not changed for DEBOUNCE_MS, or '' while it is too short to search for. */
 function useDebouncedQuery(text) {
   const query = text.length < MIN_QUERY_LENGTH ? '' : text;
-  const [debouncedQuery, setDebouncedQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), query === '' ? 0 : DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
-  return debouncedQuery;
+  return useDebouncedValue(query, query === '' ? 0 : DEBOUNCE_MS);
 }
 
 /** Returns the display names: null until the first load has ended, and empty if it failed. Each search tries again. */

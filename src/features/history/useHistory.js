@@ -1,11 +1,15 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useAppStore } from 'contexts/AppContext';
 import { EMPTY_HISTORY_FILTER, getHistoryPage, HISTORY_PAGE_SIZE } from 'domain/history/historyPage';
 import { findMedication } from 'domain/records';
 import { listHistoryRows } from 'features/history/listHistoryRows';
+import { useDebouncedValue } from 'hooks/useDebouncedValue';
 import { useStoreWhileFocused } from 'hooks/useStoreWhileFocused';
 import { selectData, selectToday } from 'store/selectors';
+
+/** Long enough for the field to show a keystroke before the rows render. */
+const SEARCH_DEBOUNCE_MS = 30;
 
 function createState(params, today) {
   const { medicationId = null, day = today } = params ?? {};
@@ -19,13 +23,13 @@ function omitMissingMedication(filter, data) {
   return isMissing ? { ...filter, medicationId: null } : filter;
 }
 
-/** Memoized apart from the controls' state, so that a keystroke does not search before its deferred render. */
-function useHistoryPage(data, { filter, minEntryCount }, today) {
+/** Memoized on the fields of the filter, so that a keystroke does not search before its debounce has ended. */
+function useHistoryPage(data, { medicationId, query, lastDay }, { today, minEntryCount }) {
   return useMemo(() => {
-    const appliedFilter = omitMissingMedication(filter, data);
+    const appliedFilter = { medicationId, query, lastDay };
     const { days, entryCount, hasMore } = getHistoryPage(data, appliedFilter, { today, minEntryCount });
     return { appliedFilter, rows: listHistoryRows(days), entryCount, hasMore };
-  }, [data, filter, minEntryCount, today]);
+  }, [data, medicationId, query, lastDay, today, minEntryCount]);
 }
 
 /** The filter and the rows of the History tab. Each new params object, { medicationId?, day? }, resets the filter. */
@@ -37,9 +41,10 @@ export function useHistory(params) {
     setState(createState(params, today));
   }
 
-  // The controls show a change at once, and the rows follow in a render that the next keystroke can interrupt.
-  const deferredState = useDeferredValue(state);
-  const page = useHistoryPage(data, deferredState, today);
+  const filter = omitMissingMedication(state.filter, data);
+  // Not useDeferredValue: FlashList mutates its layout during render, and throws after an interrupted change of data.
+  const query = useDebouncedValue(filter.query, SEARCH_DEBOUNCE_MS);
+  const page = useHistoryPage(data, { ...filter, query }, { today, minEntryCount: state.minEntryCount });
 
   function updateFilter(changes) {
     setState((current) => ({
@@ -50,7 +55,7 @@ export function useHistory(params) {
   }
 
   function loadMoreRows() {
-    if (page.hasMore && state === deferredState) {
+    if (page.hasMore) {
       setState((current) => ({ ...current, minEntryCount: page.entryCount + HISTORY_PAGE_SIZE }));
     }
   }
@@ -58,7 +63,7 @@ export function useHistory(params) {
   return {
     data,
     today,
-    filter: omitMissingMedication(state.filter, data),
+    filter,
     /** The filter that produced rows. */
     appliedFilter: page.appliedFilter,
     rows: page.rows,
