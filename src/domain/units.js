@@ -1,9 +1,13 @@
+import difference from 'lodash/difference';
+
 import { formatNumber, roundAmount } from 'utils/numbers';
 import { isSingular } from 'utils/text';
 
+const WEIGHT_GROUP = { title: 'Weight', units: ['mg', 'mcg', 'g'] };
+
 export const UNIT_GROUPS = [
   { title: 'By mouth', units: ['tablet', 'capsule', 'caplet', 'softgel', 'lozenge', 'chewable', 'gummy', 'film'] },
-  { title: 'Weight', units: ['mg', 'mcg', 'g'] },
+  WEIGHT_GROUP,
   { title: 'Liquid', units: ['mL', 'drop', 'teaspoon', 'tablespoon'] },
   { title: 'Inhaled or sprayed', units: ['puff', 'spray', 'inhalation'] },
   { title: 'Applied', units: ['patch', 'application', 'suppository'] },
@@ -12,6 +16,19 @@ export const UNIT_GROUPS = [
 ];
 
 export const UNITS = UNIT_GROUPS.flatMap((group) => group.units);
+
+/**
+ * Returns the groups of the unit picker: likelyUnits, the weights, then the rest. The weights stay together, because
+ * without mg their group would offer only units that differ from it by a factor of 1,000.
+ */
+export function listUnitGroups(likelyUnits) {
+  const otherGroups = UNIT_GROUPS.filter((group) => group !== WEIGHT_GROUP);
+  return [
+    { title: 'Likely', units: difference(likelyUnits, WEIGHT_GROUP.units) },
+    WEIGHT_GROUP,
+    ...otherGroups.map((group) => ({ ...group, units: difference(group.units, likelyUnits) })),
+  ].filter(({ units }) => units.length > 0);
+}
 
 const IRREGULAR_PLURALS = {
   gummy: 'gummies',

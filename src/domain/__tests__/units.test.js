@@ -1,7 +1,19 @@
-import { formatAmount, getAmountStep, toSpokenText, UNITS } from 'domain/units';
+import { formatAmount, getAmountStep, listUnitGroups, toSpokenText, UNITS } from 'domain/units';
 
 it('has 29 distinct units', () => {
   expect(new Set(UNITS).size).toBe(29);
+});
+
+describe('listUnitGroups', () => {
+  const groups = listUnitGroups(['tablet', 'mg']);
+
+  it('lists each unit once', () => {
+    expect(groups.flatMap(({ units }) => units).sort()).toEqual([...UNITS].sort());
+  });
+
+  it('keeps the weights together, after the likely units', () => {
+    expect(groups.slice(0, 2).map(({ units }) => units)).toEqual([['tablet'], ['mg', 'mcg', 'g']]);
+  });
 });
 
 it.each([
