@@ -1,21 +1,21 @@
 import { useToast } from 'contexts/ToastContext';
 import { getErrorMessage } from 'domain/errors';
 
-async function runWithErrorToast(task, showToast) {
+async function runWithErrorToast(task, errorTitle, showToast) {
   try {
     await task();
   } catch (error) {
     showToast({
       tone: 'error',
-      title: 'That didn’t work',
+      title: errorTitle,
       message: getErrorMessage(error),
-      action: { label: 'Retry', onPress: () => runWithErrorToast(task, showToast) },
+      action: { label: 'Retry', onPress: () => runWithErrorToast(task, errorTitle, showToast) },
     });
   }
 }
 
-/** Returns runAction(task), which runs an async task and shows its failure in a toast. In a form, use useSubmit. */
+/** Returns runAction(task, errorTitle?), which shows the failure of an async task in a toast. Forms use useSubmit. */
 export function useRunAction() {
   const showToast = useToast();
-  return (task) => runWithErrorToast(task, showToast);
+  return (task, errorTitle = 'That didn’t work') => runWithErrorToast(task, errorTitle, showToast);
 }

@@ -51,9 +51,9 @@ export function Banner({ tone = 'warning', icon = 'exclamation-triangle', title,
 }
 
 /** Shows and announces message. It renders nothing while message is null. */
-export function ErrorBanner({ message }) {
-  useAnnouncement(message);
-  return message ? <Banner tone="error" icon="exclamation-circle" message={message} /> : null;
+export function ErrorBanner({ title, message }) {
+  useAnnouncement(title && message ? `${title}. ${message}` : message);
+  return message ? <Banner tone="error" icon="exclamation-circle" title={title} message={message} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -43,7 +43,7 @@ export function useDoseActions() {
   function logUsualDose(medication) {
     return runAction(async () => {
       showLoggedToast(await store.getState().logDose({ medicationId: medication.id, source: 'quicklog' }));
-    });
+    }, 'Dose not logged');
   }
 
   /** Rejects if the deletion fails. */

@@ -60,7 +60,7 @@ export function DoseForm({ medication, storedDose, prefill, onSave, onDelete }) 
 
   const footer = (
     <>
-      <ErrorBanner message={form.errorMessage ?? deletion.errorMessage} />
+      <ErrorBanner title={!storedDose && 'Dose not logged'} message={form.errorMessage ?? deletion.errorMessage} />
       <Button
         label={previewDose ? `Save ${formatAmount(previewDose.amount, previewDose.unit)}` : 'Save'}
         color={color}

@@ -123,6 +123,7 @@ describe('quick log', () => {
 
     await longPressButton('Log Ibuprofen');
 
+    expect(screen.getByText('Dose not logged')).toBeOnTheScreen();
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.queryByText('Logged 2 tablets')).not.toBeOnTheScreen();
   });
