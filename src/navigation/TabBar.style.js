@@ -15,7 +15,14 @@ export const createStyles = ({ colors }) =>
       bottom: 0,
       boxShadow: '0 -2px 12px rgba(0, 0, 0, 0.1)',
     },
-    background: { ...TOP_CORNERS, position: 'absolute', inset: 0, overflow: 'hidden' },
+    background: {
+      ...TOP_CORNERS,
+      position: 'absolute',
+      inset: 0,
+      overflow: 'hidden',
+      borderTopWidth: 1,
+      borderColor: colors.outlineVariant,
+    },
     // On iOS the blur shows through.
     surface: { flex: 1, backgroundColor: colors.surface, opacity: Platform.OS === 'ios' ? 0.88 : 1 },
     tabs: { flexDirection: 'row', paddingHorizontal: 6, paddingTop: SPACING.sm },

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from 'components/ui/Icon';
+import { InlineIcon } from 'components/ui/Icon';
 import { Row } from 'components/ui/Layout';
 import { Text } from 'components/ui/Text';
 import { useTheme } from 'contexts/ThemeContext';
 import { RADII, SPACING } from 'styles/theme';
 
-const ICONS_BY_TONE = { success: 'check', neutral: 'check', warning: 'hourglass-half', error: 'hand-paper' };
+const ICONS_BY_TONE = { success: 'check', neutral: 'info-circle', warning: 'hourglass-half', error: 'hand-paper' };
 
 /** tone is a key of theme.tones. */
 export function Badge({ tone, label, spokenLabel, icon = ICONS_BY_TONE[tone], ...props }) {
@@ -19,7 +19,7 @@ export function Badge({ tone, label, spokenLabel, icon = ICONS_BY_TONE[tone], ..
       style={[styles.badge, { backgroundColor: background }]}
       {...props}
     >
-      <Icon name={icon} size={12} color={foreground} />
+      <InlineIcon name={icon} size={12} color={foreground} />
       <Text variant="secondary" weight="bold" color={foreground}>
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppModal } from 'components/ui/AppModal';
@@ -7,7 +7,7 @@ import { Button } from 'components/ui/Button';
 import { IconTile } from 'components/ui/IconTile';
 import { Column } from 'components/ui/Layout';
 import { Text } from 'components/ui/Text';
-import { useStyles } from 'contexts/ThemeContext';
+import { useStyles, useTheme } from 'contexts/ThemeContext';
 import { useSubmit } from 'hooks/useSubmit';
 import { RADII, SPACING } from 'styles/theme';
 
@@ -25,6 +25,7 @@ export function ConfirmDialog({ modal, title, ...props }) {
 
 function DialogContent({ icon, color, title, message, actions, cancelLabel = 'Cancel', onClose, children }) {
   const styles = useStyles(createStyles);
+  const { isStacked } = useTheme();
   const insets = useSafeAreaInsets();
   const { submit, isSubmitting, errorMessage } = useSubmit(async (action) => {
     await action.onPress();
@@ -33,32 +34,48 @@ function DialogContent({ icon, color, title, message, actions, cancelLabel = 'Ca
   const insetStyle = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
 
   return (
-    <ScrollView alwaysBounceVertical={false} style={[styles.dialog, insetStyle]} contentContainerStyle={styles.content}>
-      {icon && <IconTile icon={icon} color={color} size={52} />}
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      {message && <Text color="onSurfaceVariant">{message}</Text>}
-      {children}
-      <ErrorBanner message={errorMessage} />
-      <Column gap="sm" style={styles.actions}>
-        {actions.map((action) => (
-          <Button key={action.label} color={color} {...action} disabled={isSubmitting} onPress={() => submit(action)} />
-        ))}
-        <Button variant="outlined" label={cancelLabel} disabled={isSubmitting} onPress={onClose} />
-      </Column>
-    </ScrollView>
+    <View style={[styles.dialog, insetStyle]}>
+      <ScrollView alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.content}>
+        {icon && !isStacked && <IconTile icon={icon} color={color} size={52} />}
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {message && (
+          <Text variant={isStacked ? 'secondary' : 'body'} color="onSurfaceVariant">
+            {message}
+          </Text>
+        )}
+        {children}
+        <ErrorBanner message={errorMessage} />
+        <Column gap="sm" style={styles.actions}>
+          {actions.map((action) => (
+            <Button
+              key={action.label}
+              color={color}
+              {...action}
+              disabled={isSubmitting}
+              onPress={() => submit(action)}
+            />
+          ))}
+        </Column>
+      </ScrollView>
+      <Button variant="outlined" label={cancelLabel} disabled={isSubmitting} style={styles.cancel} onPress={onClose} />
+    </View>
   );
 }
 
-const createStyles = ({ colors, isStacked }) =>
-  StyleSheet.create({
+function createStyles({ colors, isStacked }) {
+  const padding = isStacked ? SPACING.lg : SPACING.xl;
+  return StyleSheet.create({
     dialog: {
-      flexGrow: 0,
+      flexShrink: 1,
       marginHorizontal: isStacked ? SPACING.sm : SPACING.xl,
       borderRadius: RADII.sheet,
       backgroundColor: colors.surface,
     },
-    content: { gap: SPACING.md, padding: isStacked ? SPACING.lg : SPACING.xl },
+    scroll: { flexGrow: 0 },
+    content: { gap: SPACING.md, padding, paddingBottom: 0 },
     actions: { marginTop: SPACING.sm },
+    cancel: { margin: padding, marginTop: SPACING.sm },
   });
+}

@@ -7,9 +7,10 @@ import { useTheme } from 'contexts/ThemeContext';
 import { RADII } from 'styles/theme';
 
 /** A label at the left and its value at the right, or under it when both do not fit. */
-export function LabeledValue({ label, value, valueColor, style }) {
+export function LabeledValue({ label, value, spokenValue, valueColor, style }) {
+  const spokenProps = spokenValue && { role: 'group', 'aria-label': `${label}, ${spokenValue}` };
   return (
-    <Row accessible wraps justify="space-between" style={style}>
+    <Row accessible wraps justify="space-between" style={style} {...spokenProps}>
       <Text variant="secondary" color="onSurfaceVariant">
         {label}
       </Text>

@@ -92,7 +92,7 @@ export function SheetContent({ title, footer, children }) {
   const styles = useStyles(createStyles);
   return (
     <>
-      <ScrollArea style={styles.scroll} bottomPadding={SPACING.xs}>
+      <ScrollArea style={styles.scroll} bottomPadding={SPACING.md}>
         {title && (
           <Text role="heading" variant="heading">
             {title}

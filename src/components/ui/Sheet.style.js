@@ -15,5 +15,10 @@ export const createStyles = ({ colors }) =>
     body: { flexShrink: 1 },
     hidden: { display: 'none' },
     scroll: { flexGrow: 0 },
-    footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+    footer: {
+      paddingHorizontal: SPACING.lg,
+      paddingTop: SPACING.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.outlineVariant,
+    },
   });

@@ -26,7 +26,8 @@ export function TextField({
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const labelWithSuffix = suffix ? `${label}, ${suffix}` : label;
-  const visibleLabel = isStacked ? labelWithSuffix : label;
+  // Large text moves suffix into the label, unless the label starts with it, as "Doses per 24 hours" does.
+  const visibleLabel = isStacked && !label.toLowerCase().startsWith(`${suffix} `) ? labelWithSuffix : label;
 
   function handleBlur() {
     setIsFocused(false);

@@ -8,7 +8,7 @@ export { ConfirmDialog } from './ConfirmDialog';
 export { DateTimeField } from './DateTimeField';
 export { EmptyState, LoadingState } from './EmptyState';
 export { Field } from './Field';
-export { Icon, ICON_FONT_ASSETS } from './Icon';
+export { Icon, ICON_FONT_ASSETS, InlineIcon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { AdaptiveCell, AdaptiveRow, Column, Row } from './Layout';

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Icon, Text } from 'components/ui';
+import { InlineIcon, Text } from 'components/ui';
 import { useMedicationColor, useTheme } from 'contexts/ThemeContext';
 import { getDisplayName } from 'domain/records';
 import { formatAmount, toSpokenText } from 'domain/units';
@@ -34,8 +34,8 @@ export function LogButton({ medication, showsName = false, onPress }) {
       onAccessibilityAction={() => logUsualDose(medication)}
     >
       <Animated.View style={[styles.fill, { backgroundColor: colors.onSurface }, fillStyle]} />
-      {!showsName && <Icon name="plus" size={13} color="onPrimary" />}
-      <Text weight="semibold" color="onPrimary" align="center">
+      {!showsName && <InlineIcon name="plus" size={13} color="onPrimary" />}
+      <Text weight="semibold" color="onPrimary" align="center" numberOfLines={2}>
         {showsName ? label : 'Log'}
       </Text>
     </Pressable>

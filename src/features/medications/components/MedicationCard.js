@@ -32,6 +32,8 @@ function CardView({ medication, badge, waitProgress, figures, spokenSummary, onO
   const name = getDisplayName(medication);
   const isNameLong = name.length > MAX_NAME_LENGTH_BESIDE_BUTTON;
   const isButtonBelow = isStacked || isNameLong;
+  // Large text moves otherFigures below the Log button, which would otherwise stand beside the next card's badge.
+  const [lastDoseFigure, ...otherFigures] = figures;
 
   // The Log button is a sibling of the summary, because a screen reader cannot reach a button inside a button.
   return (
@@ -58,19 +60,7 @@ function CardView({ medication, badge, waitProgress, figures, spokenSummary, onO
             {badge.detail}
           </Text>
         </Row>
-        <Divider />
-        <AdaptiveRow gap="sm" align="flex-start">
-          {figures.map(({ label, value, isWarning }) => (
-            <AdaptiveCell key={label}>
-              <Text variant="caption" color="onSurfaceVariant">
-                {label}
-              </Text>
-              <Text variant="secondary" weight="semibold" color={isWarning ? 'onWarningContainer' : 'onSurface'}>
-                {value}
-              </Text>
-            </AdaptiveCell>
-          ))}
-        </AdaptiveRow>
+        <Figures figures={isStacked ? [lastDoseFigure] : figures} />
       </Touchable>
       <View style={isButtonBelow ? styles.buttonBelow : styles.buttonBeside}>
         {/* With large text the name has scrolled away by the time that the button is in view. */}
@@ -80,7 +70,38 @@ function CardView({ medication, badge, waitProgress, figures, spokenSummary, onO
           onPress={() => onOpenLogSheet({ medicationId: medication.id })}
         />
       </View>
+      {isStacked && (
+        <View aria-hidden style={[styles.summary, styles.figuresBelowButton]}>
+          <Figures figures={otherFigures} />
+        </View>
+      )}
     </Card>
+  );
+}
+
+function Figures({ figures }) {
+  return (
+    <>
+      <Divider />
+      <AdaptiveRow gap="sm" align="flex-start">
+        {figures.map((figure) => (
+          <Figure key={figure.label} {...figure} />
+        ))}
+      </AdaptiveRow>
+    </>
+  );
+}
+
+function Figure({ label, value, isWarning }) {
+  return (
+    <AdaptiveCell>
+      <Text variant="caption" color="onSurfaceVariant">
+        {label}
+      </Text>
+      <Text variant="secondary" weight="semibold" color={isWarning ? 'onWarningContainer' : 'onSurface'}>
+        {value}
+      </Text>
+    </AdaptiveCell>
   );
 }
 

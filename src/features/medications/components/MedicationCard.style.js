@@ -10,4 +10,5 @@ export const styles = StyleSheet.create({
   headerBesideButton: { paddingRight: LOG_BUTTON_WIDTH + SPACING.sm },
   buttonBeside: { position: 'absolute', top: 13, right: SPACING.lg, width: LOG_BUTTON_WIDTH },
   buttonBelow: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  figuresBelowButton: { paddingTop: 0 },
 });
