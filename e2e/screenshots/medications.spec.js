@@ -1,4 +1,4 @@
-import { buildDose, buildMedication } from 'test/builders';
+import { buildDose, buildLimitGroup, buildMedication } from 'test/builders';
 
 import { fillField, pressButton } from '../controls';
 import { test } from '../fixtures';
@@ -31,6 +31,21 @@ test('Log sheet', async ({ page, openApp, capture }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Save 2 tablets');
   await capture('log-sheet-warning');
+});
+
+test('a reached shared maximum', async ({ page, openApp, capture }) => {
+  const medications = ['Norco', 'Tylenol'].map((nickname) => buildMedication({ nickname, strength: null }));
+  const group = buildLimitGroup(medications, {
+    name: 'Acetaminophen',
+    unit: 'mg',
+    dailyMax: 3000,
+    amountsPerUnit: [325, 500],
+  });
+  const doseEvents = [20, 12, 3].map((hoursAgo) => buildDose(medications[1], { hoursAgo }));
+  await openApp({ collections: { medications, doseEvents, limitGroups: [group] } });
+  await capture('medications-shared-maximum');
+  await pressButton(page, 'Log Norco');
+  await capture('log-sheet-shared-maximum');
 });
 
 test('Log sheet errors', async ({ page, openApp, capture }) => {

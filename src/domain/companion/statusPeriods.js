@@ -1,11 +1,11 @@
 import { listEntries, listScopes } from 'domain/limits/scopes';
 import { getMedicationStatus } from 'domain/limits/status';
-import { getBadge, MIXED_UNITS_TEXT } from 'domain/limits/statusText';
+import { getBadge, MIXED_UNITS_TEXT, NO_LIMITS_TEXT } from 'domain/limits/statusText';
 import { DAY_MS, getDayStartTime } from 'utils/time';
 
 function getDetail(status) {
   if (!status.hasLimits) {
-    return 'No limits set';
+    return NO_LIMITS_TEXT;
   }
   return status.hasMixedUnits ? MIXED_UNITS_TEXT : null;
 }

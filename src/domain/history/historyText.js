@@ -55,12 +55,18 @@ export function describeDoseDetails({ amount, unit, indication, reliefRating, so
     .join(' · ');
 }
 
+/** A daily maximum gets its 24-hour total, which can exceed the total of the calendar day above the dose. */
+function describeCrossedLimit(violation) {
+  const title = getViolationTitle(violation);
+  return violation.type === 'dailyMax'
+    ? `${title} · ${formatAmount(violation.total, violation.unit)} in 24 hours`
+    : title;
+}
+
 /** Returns one line for each current limit that dose crosses, or an empty string. */
 export function describeCrossedLimits(data, dose, today) {
   // Only earlier doses count, so the result is the same at any time of today.
-  return findCrossedLimits(data, dose, getDayStartTime(today))
-    .map((violation) => getViolationTitle(violation))
-    .join('\n');
+  return findCrossedLimits(data, dose, getDayStartTime(today)).map(describeCrossedLimit).join('\n');
 }
 
 /** Returns "Refill · +20 tablets", "Stock count · 18 tablets" or "Stopped tracking stock". */

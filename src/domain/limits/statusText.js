@@ -6,6 +6,7 @@ import { MINUTE_MS } from 'utils/time';
 import { formatDuration, formatSpokenDuration, formatTimeWithDay } from 'utils/timeFormat';
 
 export const MIXED_UNITS_TEXT = 'Mixed units – total not checked';
+export const NO_LIMITS_TEXT = 'No limits set';
 
 /** Formats the end of a wait, rounded up to the minute so that the wait is over at the time shown. */
 export function formatEndTime(endTime, now, locale) {
@@ -34,16 +35,18 @@ function describeUsage(usage, { isSpoken, omitsUnit = false }) {
 }
 
 /** Returns the usage to show beside the badge, or undefined if none adds to it. */
-function findShownUsage({ usages, blockingViolation }) {
+function findShownUsage({ usages, blockingViolation, todayTotals }) {
   const isBlocking = (usage) => usage.type === blockingViolation?.type && usage.group === blockingViolation.group;
   const usage = usages.find(isBlocking) ?? usages.find(isDailyMaxReached) ?? usages.find((item) => !item.hasMixedUnits);
   const repeatsBadge = usage?.type === 'dailyMax' && usage.group === null && usage.total === usage.limit;
-  return repeatsBadge ? undefined : usage;
+  // After midnight, today's total no longer explains a reached maximum.
+  const repeatsTodayTotal = todayTotals.some(({ amount, unit }) => amount === usage?.total && unit === usage.unit);
+  return repeatsBadge && repeatsTodayTotal ? undefined : usage;
 }
 
 function listDetails(status, { now, locale, isSpoken }) {
   if (!status.hasLimits) {
-    return ['No limits set'];
+    return [NO_LIMITS_TEXT];
   }
   const { blockingViolation } = status;
   const usage = findShownUsage(status);

@@ -1,4 +1,4 @@
-import { formatEndTime, formatLimit } from 'domain/limits/statusText';
+import { formatEndTime, formatLimit, NO_LIMITS_TEXT } from 'domain/limits/statusText';
 import { findMedication, getDisplayName } from 'domain/records';
 import { formatAmount } from 'domain/units';
 import { formatNumber } from 'utils/numbers';
@@ -72,7 +72,7 @@ export function listViolationSentences(violations, options) {
 /** Returns a sentence that names the limit behind the badge of status. */
 export function explainStatus({ blockingViolation, hasLimits, hasMixedUnits }, { now, locale, isSpoken = false }) {
   if (!hasLimits) {
-    return 'No limits set';
+    return NO_LIMITS_TEXT;
   }
   if (!blockingViolation) {
     return hasMixedUnits ? 'Within the limits that can be checked' : 'Within the limits you set';

@@ -85,7 +85,9 @@ describe('describeCrossedLimits', () => {
   const data = createAppData({ medications: [medication], doseEvents });
 
   it('names each limit that the later dose crosses', () => {
-    expect(describeCrossedLimits(data, doseEvents[1], TODAY)).toBe('Sooner than your spacing\nOver your daily maximum');
+    expect(describeCrossedLimits(data, doseEvents[1], TODAY)).toBe(
+      'Sooner than your spacing\nOver your daily maximum · 4 tablets in 24 hours',
+    );
   });
 
   it('is empty for the earlier dose', () => {

@@ -22,7 +22,11 @@ describe('badge', () => {
       { hoursAgo: 2, amount: 4 },
     ]);
 
-    expect(badge).toEqual({ tone: 'error', label: 'Daily max reached', detail: 'Until 7:40 PM' });
+    expect(badge).toEqual({ tone: 'error', label: 'Daily max reached', detail: 'Until 7:40 PM · 8 of 8 in 24 h' });
+  });
+
+  it('omits the total when today’s doses alone reach the maximum', () => {
+    expect(getBadge({ dailyMax: 8 }, [{ hoursAgo: 2, amount: 8 }]).detail).toBe('Until 1:40 PM tomorrow');
   });
 
   it('shows the total when it is over the maximum', () => {

@@ -4,6 +4,7 @@ import { Column, Row, Text } from 'components/ui';
 import { useLocale } from 'contexts/AppContext';
 import { useTheme } from 'contexts/ThemeContext';
 import { getMedicationStatus, getWaitProgress } from 'domain/limits/status';
+import { NO_LIMITS_TEXT } from 'domain/limits/statusText';
 import { getDisplayName } from 'domain/records';
 import { formatTimeWithDay } from 'utils/timeFormat';
 
@@ -13,17 +14,19 @@ const MIN_TITLE_WIDTH = 150;
 export function SheetHeader({ medication, subtitle, waitProgress, children }) {
   const { isStacked } = useTheme();
   return (
-    <Row wraps>
+    <Row>
       {!isStacked && <MedicationAvatar medication={medication} waitProgress={waitProgress} size={48} />}
-      <Column style={{ flexGrow: 1, flexBasis: isStacked ? '100%' : MIN_TITLE_WIDTH }}>
-        <Text role="heading" variant="heading">
-          {getDisplayName(medication)}
-        </Text>
-        <Text variant="secondary" color="onSurfaceVariant">
-          {subtitle}
-        </Text>
-      </Column>
-      {children}
+      <Row wraps isFlexible>
+        <Column style={{ flexGrow: 1, flexBasis: isStacked ? '100%' : MIN_TITLE_WIDTH }}>
+          <Text role="heading" variant="heading">
+            {getDisplayName(medication)}
+          </Text>
+          <Text variant="secondary" color="onSurfaceVariant">
+            {subtitle}
+          </Text>
+        </Column>
+        {children}
+      </Row>
     </Row>
   );
 }
@@ -32,9 +35,10 @@ export function SheetHeader({ medication, subtitle, waitProgress, children }) {
 export function StatusHeader({ medication, data, now }) {
   const locale = useLocale();
   const status = getMedicationStatus(data, medication, now);
-  const subtitle = status.lastDose
+  const lastDoseText = status.lastDose
     ? `Last dose ${formatTimeWithDay(Date.parse(status.lastDose.takenAt), now, locale)}`
     : 'No doses yet';
+  const subtitle = status.hasLimits ? lastDoseText : `${lastDoseText}\n${NO_LIMITS_TEXT}`;
 
   return (
     <SheetHeader medication={medication} subtitle={subtitle} waitProgress={getWaitProgress(status, now)}>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import identity from 'lodash/identity';
 
 import { buildDose, buildLimitGroup, buildMedication } from 'test/builders';
 import { listDoses } from 'test/createTestStore';
@@ -20,6 +21,42 @@ it('names the shared limit that applies, and shows its meter', async () => {
 
   expect(screen.getByText('Your Painkillers limit of 600 mg applies until 7:40 PM')).toBeOnTheScreen();
   expect(screen.getByText('400 of 600 mg')).toBeOnTheScreen();
+});
+
+it('says how long ago the last dose was', async () => {
+  await openDetail([{ hoursAgo: 2.5 }]);
+
+  expect(screen.getByLabelText('Last dose, 2 hours 30 minutes ago')).toBeOnTheScreen();
+});
+
+it.each(['Wait 3h\u00A030m', 'Your 6 h spacing ends at 7:10\u00A0PM'])(
+  'cannot break the time in "%s"',
+  async (text) => {
+    await openDetail([{ hoursAgo: 2.5 }]);
+
+    expect(screen.getByText(text, { normalizer: identity })).toBeOnTheScreen();
+  },
+);
+
+describe('an archived medication', () => {
+  async function openArchivedDetail(doseEvents) {
+    await renderApp({ medications: [{ ...medication, archived: true }], doseEvents });
+    await pressButton(/^Archived/);
+    await pressButton(/^Ibuprofen/);
+  }
+
+  it('has no OK badge', async () => {
+    await openArchivedDetail([]);
+
+    expect(screen.getByText(/^Not in your list/)).toBeOnTheScreen();
+    expect(screen.queryByText('OK')).toBeNull();
+  });
+
+  it('still shows a wait', async () => {
+    await openArchivedDetail([buildDose(medication, { hoursAgo: 2 })]);
+
+    expect(screen.getByText('Wait 4h')).toBeOnTheScreen();
+  });
 });
 
 describe('Adjust stock', () => {

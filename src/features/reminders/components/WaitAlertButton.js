@@ -27,7 +27,7 @@ export function WaitAlertButton({ medication }) {
         onPress: () => openTab('Reminders'),
       };
     }
-    return { icon: 'check-circle', label: 'Alert on · Cancel', onPress: () => setEnabled(false) };
+    return { icon: 'bell', label: 'Alert on · Cancel', onPress: () => setEnabled(false) };
   }
 
   return <Button variant="text" style={styles.button} {...getButtonProps()} />;
