@@ -14,11 +14,12 @@ const SLIDE_OPTIONS = { duration: 180 };
  * Returns the gesture and the style of a row that slides out to the left and then calls onDelete, which is async and
  * must not reject. ReanimatedSwipeable mounts six animated views and two gestures a row; this needs one of each.
  */
-export function useSwipeToDelete(onDelete) {
+export function useSwipeToDelete(itemId, onDelete) {
   const { haptics } = useServices();
   const { width: windowWidth } = useWindowDimensions();
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
+  const swipedItemId = useSharedValue(null);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   async function deleteRow() {
@@ -35,10 +36,15 @@ export function useSwipeToDelete(onDelete) {
     .withTestId('swipeToDelete')
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onStart(() => {
+      swipedItemId.set(itemId);
+      scheduleOnRN(setIsSwiping, true);
+    })
     .onUpdate((event) => offset.set(Math.min(0, event.translationX)))
     .onEnd((event, isReleased) => {
-      const shouldDelete = isReleased && event.translationX < -DELETION_DISTANCE;
+      // The list can reuse this view for another item during the swipe.
+      const isSameItem = swipedItemId.get() === itemId;
+      const shouldDelete = isReleased && isSameItem && event.translationX < -DELETION_DISTANCE;
       const slide = withTiming(shouldDelete ? -windowWidth : 0, SLIDE_OPTIONS, (isFinished) => {
         if (isFinished) {
           scheduleOnRN(shouldDelete ? deleteRow : endSwipe);

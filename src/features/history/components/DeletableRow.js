@@ -10,9 +10,9 @@ import { SPACING } from 'styles/theme';
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 /** A button that a swipe to the left or an accessibility action deletes. Other props go to Pressable. */
-export function DeletableRow({ onDelete, ...props }) {
+export function DeletableRow({ itemId, onDelete, ...props }) {
   const styles = useStyles(createStyles);
-  const { gesture, slideStyle, isSwiping } = useSwipeToDelete(onDelete);
+  const { gesture, slideStyle, isSwiping } = useSwipeToDelete(itemId, onDelete);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MedicationAvatar } from 'components/MedicationAvatar';
-import { Icon, Row, Text } from 'components/ui';
+import { InlineIcon, Row, Text } from 'components/ui';
 import { useLocale } from 'contexts/AppContext';
 import { useStyles } from 'contexts/ThemeContext';
 import { describeCrossedLimits, describeDoseDetails, formatDoseTimeWithZone } from 'domain/history/historyText';
@@ -30,6 +30,7 @@ export function DoseRow({ dose, data, today, isFirst, isLast, onEdit }) {
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <DeletableRow
+        itemId={dose.id}
         aria-label={spokenParts.filter(Boolean).join(', ')}
         accessibilityHint="Edits this dose"
         onPress={() => onEdit(dose)}
@@ -38,7 +39,7 @@ export function DoseRow({ dose, data, today, isFirst, isLast, onEdit }) {
         <EventSummary leading={avatar} name={name} timeText={timeText} details={details}>
           {crossedLimits !== '' && (
             <Row align="baseline" style={styles.mark}>
-              <Icon name="flag" size={10} color="onWarningContainer" />
+              <InlineIcon name="flag" size={10} color="onWarningContainer" />
               <Text variant="caption" color="onWarningContainer">
                 {crossedLimits}
               </Text>
