@@ -51,7 +51,6 @@ export function InsightsScreen({ navigation, route }) {
       <ChipGroup label="Range" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
       <MedicationFilter medicationId={medicationId} onChange={(id) => navigation.setParams({ medicationId: id })} />
       {medication?.archived && <Note icon="archive" text="Archived. Its past doses still count here." />}
-      <SummaryTiles totals={insights.totals} trend={insights.trend} />
       {insights.totals.doseCount > 0 ? (
         // The key clears the charts' selected days.
         <InsightCards key={`${medicationId}/${dayCount}`} insights={insights} medication={medication} />
@@ -67,6 +66,7 @@ function InsightCards({ insights, medication }) {
   const showsPatterns = useDeferredValue(true, false);
   return (
     <>
+      <SummaryTiles totals={insights.totals} trend={insights.trend} />
       <DailyTotalsCard title="Daily totals" totals={insights.totals} medication={medication} />
       <HeatmapCard totals={insights.totals} medication={medication} />
       {showsPatterns && <PatternCards insights={insights} medication={medication} />}

@@ -51,7 +51,7 @@ export function MedicationFormScreen({ route }) {
               control={form.control}
               name="notes"
               label="Notes"
-              placeholder="Anything you want to remember"
+              placeholder="Optional"
             />
           </Card>
         </Section>

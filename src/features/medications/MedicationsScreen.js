@@ -64,7 +64,7 @@ function MedicationList({ medications, onOpenLogSheet }) {
         <MedicationCard key={medication.id} medication={medication} onOpenLogSheet={onOpenLogSheet} />
       ))}
       <Text variant="secondary" color="onSurfaceVariant" align="center">
-        Hold Log to save your usual dose.
+        Hold Log to record your usual dose now.
       </Text>
       {isStacked && <DoseTimeline />}
     </>

@@ -1,5 +1,6 @@
 import { FormNumberField, FormScreen, FormTextField } from 'components/form';
 import { FieldRow } from 'components/form/FieldRow';
+import { Note } from 'components/Note';
 import { Card, Section, Text } from 'components/ui';
 import { UnitField } from 'components/UnitField';
 import { getPluralUnit } from 'domain/units';
@@ -17,6 +18,7 @@ const LIKELY_UNITS = ['mg', 'mcg', 'g', 'mL'];
 export function SharedLimitFormScreen({ route }) {
   const form = useSharedLimitForm(route.params ?? {});
   const { control, values, medications, storedGroup } = form;
+  const convertedMedications = listConvertedMedications(values, medications);
 
   return (
     <>
@@ -36,7 +38,10 @@ export function SharedLimitFormScreen({ route }) {
               <FormNumberField control={control} name="dailyMax" label="Daily maximum" />
               <UnitField unit={values.unit} likelyUnits={LIKELY_UNITS} onChange={form.changeUnit} />
             </FieldRow>
-            {listConvertedMedications(values, medications).map((medication) => (
+            {convertedMedications.length > 0 && (
+              <Note icon="info-circle" text="From each label, copy the amount of the shared ingredient only." />
+            )}
+            {convertedMedications.map((medication) => (
               <FormNumberField
                 key={medication.id}
                 control={control}
@@ -45,9 +50,6 @@ export function SharedLimitFormScreen({ route }) {
                 suffix={`${getPluralUnit(values.unit)} per ${medication.unit}`}
               />
             ))}
-            <Text variant="caption" color="onSurfaceVariant">
-              Copy the ingredient’s amounts from the labels.
-            </Text>
           </Card>
         </Section>
         <Section title="Spacing and counts">

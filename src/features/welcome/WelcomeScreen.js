@@ -30,7 +30,7 @@ export function WelcomeScreen() {
       {/* Before the features, so that a small screen shows what the button accepts. */}
       <DisclaimerCard />
       <Column style={styles.features}>
-        <ListRow icon="hand-pointer" title="Log in one touch" subtitle="Hold Log to save your usual dose." />
+        <ListRow icon="hand-pointer" title="One-touch logging" subtitle="Hold Log to record your usual dose." />
         <ListRow
           icon="hourglass-half"
           title="Keep your own limits"

@@ -77,6 +77,12 @@ export function ImportPreview({ title, preparedImport }) {
     <StackScreen key={errorMessage} title={title} footer={footer}>
       <ErrorBanner message={errorMessage} />
       <ImportFileCard title={source.backupId ? 'Backup on this phone' : `From ${file.sourceName}`} file={file} />
+      {file.notices.length > 0 && (
+        <Banner
+          title="Check your limits and usual doses"
+          message={`They may not all come over from ${file.sourceName}. The details are at the end of this page.`}
+        />
+      )}
       <ListCard role="radiogroup" aria-label="Merge or replace">
         {Object.entries(MODES).map(([value, option]) => (
           <OptionRow

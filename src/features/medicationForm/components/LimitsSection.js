@@ -23,8 +23,14 @@ export function LimitsSection({ form }) {
     <Section title="Your limits">
       <Card>
         <FieldRow suffix={getPluralUnit(values.unit)}>
-          <FormNumberField control={control} name="minIntervalHours" label="Minimum interval" suffix="hours" />
-          <UnitAmountField form={form} name="dailyMax" label="Daily maximum" />
+          <FormNumberField
+            control={control}
+            name="minIntervalHours"
+            label="Minimum interval"
+            suffix="hours"
+            hint="Spacing between doses"
+          />
+          <UnitAmountField form={form} name="dailyMax" label="Daily maximum" hint="In any 24 hours" />
         </FieldRow>
         {isExpanded && (
           <>

@@ -7,7 +7,7 @@ import { formatAmount } from 'domain/units';
 import { formatNumber } from 'utils/numbers';
 
 function describeRefillAlert({ stock, refillThreshold, unit }) {
-  return `At ${formatAmount(refillThreshold, unit)} · ${formatNumber(stock)} left`;
+  return `${formatAmount(stock, unit)} left · Alert at ${formatNumber(refillThreshold)}`;
 }
 
 /** Lists those of medications that have a refill alert. Each leads to the form that holds its threshold. */

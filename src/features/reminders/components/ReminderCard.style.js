@@ -9,8 +9,7 @@ export const createStyles = ({ isStacked }) =>
   StyleSheet.create({
     card: { padding: 0, justifyContent: 'center' },
     summary: { padding: SPACING.lg, paddingRight: isStacked ? SPACING.lg : SWITCH_AREA_WIDTH },
-    // The last line passes under the switch.
-    details: { rowGap: 0, marginRight: isStacked ? 0 : SPACING.lg - SWITCH_AREA_WIDTH },
+    details: { rowGap: 0 },
     detail: { columnGap: 5, maxWidth: '100%' },
     // Large text puts the switch beside the avatar, and leaves the whole width to the text.
     switch: { position: 'absolute', right: SPACING.lg, top: isStacked ? SPACING.lg : undefined },
