@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo';
 
-/** Creates the adapter for the snapshot, the inbox and the watch link. See docs/voice-and-watch.md. */
+/** Creates the adapter for the snapshot, the inbox and the watch link. See modules/sincedose/README.md. */
 export function createCompanion() {
   const nativeModule = requireNativeModule('Sincedose');
   return {

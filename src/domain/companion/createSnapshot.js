@@ -1,4 +1,4 @@
-// docs/voice-and-watch.md defines the snapshot. Fields are listed one by one, so that no note can enter it.
+// modules/sincedose/README.md defines the snapshot. Fields are listed one by one, so that no note can enter it.
 
 import pick from 'lodash/pick';
 

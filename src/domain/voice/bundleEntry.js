@@ -1,5 +1,5 @@
 // The entry of the voice bundle, which Siri's intents run in an empty JavaScript context: no module that it imports may
-// use a host API or zod. docs/voice-and-watch.md defines the request and the response.
+// use a host API or zod. modules/sincedose/README.md defines the request and the response.
 
 import { createInboxEntry } from 'domain/companion/inboxEntries';
 import { parseSnapshot, readSnapshotData } from 'domain/companion/readSnapshot';

@@ -4,7 +4,7 @@ import { applyInboxFiles } from 'store/effects/applyInboxFiles';
 import { createSnapshotPublisher } from 'store/effects/createSnapshotPublisher';
 import { createTaskQueue } from 'utils/taskQueue';
 
-/** The app's side of the snapshot and inbox protocol in docs/voice-and-watch.md. */
+/** The app's side of the snapshot and inbox protocol in modules/sincedose/README.md. */
 export function createCompanionSlice(context) {
   const { services, log, getState, setState, addEffect, loadData } = context;
   const { loadSavedIds, publishSnapshot, publishChanges } = createSnapshotPublisher(context);
