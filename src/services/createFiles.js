@@ -28,18 +28,27 @@ function listBackupDirectory() {
 const getBackupFile = (fileName) => new File(Paths.document, BACKUP_DIRECTORY_NAME, fileName);
 const isTemporaryFile = (file) => file.name.endsWith(TEMPORARY_EXTENSION);
 
-/** Resolves with a new temporary file in directory that holds chunks, an iterable of strings. */
-async function writeTemporaryFile(directory, chunks) {
-  const file = new File(directory, uniqueId() + TEMPORARY_EXTENSION);
-  // File.write is synchronous, so one call for a long history would delay a dose.
+/** Yields the thread between chunks. On a full iPhone, File.write with append raises an uncaught native exception. */
+async function writeChunks(file, chunks) {
   const yieldThread = createTimeSlicer();
+  const handle = file.open();
   try {
-    file.create({ overwrite: true });
     for (const chunk of chunks) {
-      file.write(chunk, { append: true });
+      handle.writeBytes(new TextEncoder().encode(chunk));
       await yieldThread();
     }
-    return file;
+  } finally {
+    handle.close();
+  }
+}
+
+/** Writes chunks, an iterable of strings, to a temporary file in directory, and then awaits finishFile(file). */
+async function writeTemporaryFile(directory, chunks, finishFile) {
+  const file = new File(directory, uniqueId() + TEMPORARY_EXTENSION);
+  try {
+    file.create({ overwrite: true });
+    await writeChunks(file, chunks);
+    await finishFile(file);
   } catch (error) {
     // On a full disk the partial file would leave no space for the next dose.
     if (file.exists) {
@@ -71,9 +80,8 @@ export function createFiles() {
     async writeBackup(fileName, chunks) {
       const directory = createDirectory(Paths.document, BACKUP_DIRECTORY_NAME);
       await requireNativeModule('Sincedose').excludeFromBackup(directory.uri);
-      // File.write is not atomic. A rename within one directory is.
-      const file = await writeTemporaryFile(directory, chunks);
-      file.rename(fileName);
+      // A rename within one directory is atomic.
+      await writeTemporaryFile(directory, chunks, (file) => file.rename(fileName));
     },
 
     renameBackup: async (fileName, nextFileName) => getBackupFile(fileName).rename(nextFileName),
@@ -83,8 +91,8 @@ export function createFiles() {
     shareFile,
 
     async shareText({ fileName, mimeType, chunks }) {
-      const { uri } = await writeTemporaryFile(createDirectory(Paths.cache, SHARE_DIRECTORY_NAME), chunks);
-      await shareFile({ uri, fileName, mimeType });
+      const directory = createDirectory(Paths.cache, SHARE_DIRECTORY_NAME);
+      await writeTemporaryFile(directory, chunks, ({ uri }) => shareFile({ uri, fileName, mimeType }));
     },
 
     /** Resolves with { uri, fileName, sizeBytes } of a temporary copy, or with null if the user cancels. */

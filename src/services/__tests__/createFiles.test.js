@@ -52,13 +52,25 @@ describe('backups', () => {
   });
 
   it('leaves no file when a write fails partway', async () => {
-    const write = jest.spyOn(File.prototype, 'write').mockImplementation(function writePartially(text) {
-      write.mockRestore();
-      this.write(text.slice(0, 1));
-      throw new Error('No space left on device');
+    jest.spyOn(File.prototype, 'open').mockImplementationOnce(function openOnFullDisk() {
+      const writeBytes = () => {
+        this.write('{');
+        throw new Error('No space left on device');
+      };
+      return { writeBytes, close: jest.fn() };
     });
 
     await expect(files.writeBackup('a.json', ['{}'])).rejects.toThrow('No space left');
+
+    expect(backupDirectory.list()).toEqual([]);
+  });
+
+  it('leaves no file when the rename fails', async () => {
+    jest.spyOn(File.prototype, 'rename').mockImplementationOnce(() => {
+      throw new Error('Rename failed');
+    });
+
+    await expect(files.writeBackup('a.json', ['{}'])).rejects.toThrow('Rename failed');
 
     expect(backupDirectory.list()).toEqual([]);
   });
