@@ -36,8 +36,9 @@ function assertNotFutureTime(time, now) {
  * request is { medicationId, source, amount?, unit?, takenAt?, utcOffsetMinutes?, note?, indication?, id? }, and
  * defaults to the usual dose at now. A request with an id was logged at takenAt by a notification, a voice command or a
  * watch. Repeating it changes nothing: isDuplicate is true, and dose is the stored dose, or null if the user deleted it.
+ * violations are those against checkedData, which can also hold doses that are not stored yet.
  */
-export function logDose(data, request, environment) {
+export function logDose(data, request, environment, checkedData = data) {
   const { now, createId } = environment;
   const externalId = request.id?.toLowerCase();
   if (externalId && (findDose(data, externalId) || findTombstone(data, externalId))) {
@@ -63,7 +64,7 @@ export function logDose(data, request, environment) {
   return {
     data: nextData,
     dose,
-    violations: checkDose(data, dose, now),
+    violations: checkDose(checkedData, dose, now),
     isDuplicate: false,
     isStockClamped: isDeductionClamped(nextData, dose),
   };

@@ -1,4 +1,4 @@
-import { addPendingDoses } from 'domain/companion/pendingDoses';
+import { addPendingDoses, listPendingRequests } from 'domain/companion/pendingDoses';
 import { findMedication, listActiveMedications } from 'domain/records';
 import { memoizeByReference } from 'utils/memoize';
 import { getLocalDay } from 'utils/time';
@@ -13,6 +13,7 @@ const getPendingDoseAdder = memoizeByReference((notices) =>
 export const selectData = (state) => state.data;
 /** Badges and limit checks read this, because a dose from Siri or a watch was taken even if its commit failed. */
 export const selectDataWithPendingDoses = (state) => getPendingDoseAdder(state.inboxNotices)(state.data);
+export const selectHasPendingDoses = (state) => listPendingRequests(state.inboxNotices).length > 0;
 export const selectPreferences = (state) => state.data.preferences;
 export const selectNow = (state) => state.now;
 export const selectToday = (state) => getLocalDay(state.now);

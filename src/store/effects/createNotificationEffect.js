@@ -9,6 +9,7 @@ import {
 import { listAllowedNameKeys } from 'domain/reminders/notificationText';
 import { disableExpiredWaitAlerts, listMedicationsWithExpiredAlert } from 'domain/reminders/waitAlerts';
 import { createNotificationReconciler } from 'store/effects/createNotificationReconciler';
+import { selectHasPendingDoses } from 'store/selectors';
 
 function haveSourcesChanged(previousData, data) {
   const now = Date.now();
@@ -29,9 +30,12 @@ export function createNotificationEffect(context) {
   const reconcileNotifications = createNotificationReconciler(context);
 
   async function expireWaitAlerts(change) {
-    if (listMedicationsWithExpiredAlert(getState().data, change, Date.now()).length > 0) {
-      // A dose in the inbox can have extended the wait.
-      await getState().drainInbox();
+    if (listMedicationsWithExpiredAlert(getState().data, change, Date.now()).length === 0) {
+      return;
+    }
+    // A dose in the inbox can have extended the wait, whether or not its commit succeeds.
+    await getState().drainInbox();
+    if (!selectHasPendingDoses(getState())) {
       await applyTransition((data, environment) => disableExpiredWaitAlerts(data, change, environment));
     }
   }

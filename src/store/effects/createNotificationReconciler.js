@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual';
 import { listNotificationSources } from 'domain/reminders/notificationSources';
 import { planNotifications } from 'domain/reminders/planNotifications';
 import { setNotificationIds } from 'domain/reminders/reminders';
+import { selectDataWithPendingDoses } from 'store/selectors';
 
 const listIds = (items) => items.map(({ id }) => id);
 
@@ -60,6 +61,10 @@ export function createNotificationReconciler({ services, log, getState, setState
     return true;
   }
 
+  function listSources(now) {
+    return listNotificationSources(selectDataWithPendingDoses(getState()), now);
+  }
+
   /** Resolves with the plan, split into the entries that are scheduled and those that are not. */
   async function applyPlan() {
     await refreshPermission();
@@ -67,7 +72,7 @@ export function createNotificationReconciler({ services, log, getState, setState
     // Read last, so that a notification that is delivered between the two calls is not planned again.
     const pendingIds = await scheduler.getPendingIds();
     const now = Date.now();
-    const sources = listNotificationSources(getState().data, now);
+    const sources = listSources(now);
     const plan = planNotifications(sources, { now, pendingIds, ...scheduler.capabilities });
     const plannedIds = plan.flatMap(({ notifications }) => listIds(notifications));
 
@@ -86,7 +91,7 @@ export function createNotificationReconciler({ services, log, getState, setState
   async function reconcileNotifications() {
     const { scheduled, unscheduled } = await applyPlan().catch(() => {
       log.warn('The notification queue could not be updated');
-      return { scheduled: [], unscheduled: listNotificationSources(getState().data, Date.now()) };
+      return { scheduled: [], unscheduled: listSources(Date.now()) };
     });
     setState({ unscheduledSourceIds: listIds(unscheduled) });
 

@@ -1,6 +1,7 @@
 import { deleteDose, logDose, restoreDose, updateDose } from 'domain/doses';
+import { selectDataWithPendingDoses } from 'store/selectors';
 
-export function createDoseSlice({ applyTransition, log }) {
+export function createDoseSlice({ applyTransition, log, getState }) {
   async function saveDose(transition) {
     const { isStockClamped, ...results } = await applyTransition(transition);
     if (isStockClamped) {
@@ -10,7 +11,8 @@ export function createDoseSlice({ applyTransition, log }) {
   }
 
   return {
-    logDose: (request) => saveDose((data, environment) => logDose(data, request, environment)),
+    logDose: (request) =>
+      saveDose((data, environment) => logDose(data, request, environment, selectDataWithPendingDoses(getState()))),
     updateDose: (doseId, changes) => saveDose((data, environment) => updateDose(data, doseId, changes, environment)),
     deleteDose: (doseId) => applyTransition((data, environment) => deleteDose(data, doseId, environment)),
     restoreDose: (dose) => applyTransition((data, environment) => restoreDose(data, dose, environment)),

@@ -23,6 +23,6 @@ it('adds no dose of a deleted medication', () => {
   expect(listCountedIds({})).toEqual([]);
 });
 
-it('does not add a dose that was saved and then deleted', () => {
+it('adds no dose for a limitCrossed notice', () => {
   expect(listCountedIds({ medications: [medication] }, 'limitCrossed')).toEqual([]);
 });
