@@ -32,34 +32,39 @@ function DialogContent({ icon, color, title, message, actions, cancelLabel = 'Ca
     onClose();
   });
   const insetStyle = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
+  // With large text, three buttons would leave no room for the question.
+  const areButtonsPinned = actions.length === 1;
+  const buttons = (
+    <Column gap="sm" style={styles.buttons}>
+      {actions.map((action) => (
+        <Button key={action.label} color={color} {...action} disabled={isSubmitting} onPress={() => submit(action)} />
+      ))}
+      <Button variant="outlined" label={cancelLabel} disabled={isSubmitting} onPress={onClose} />
+    </Column>
+  );
 
   return (
     <View style={[styles.dialog, insetStyle]}>
-      <ScrollView alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
         {icon && !isStacked && <IconTile icon={icon} color={color} size={52} />}
         <Text role="heading" variant="heading">
           {title}
         </Text>
+        <ErrorBanner message={errorMessage} />
         {message && (
           <Text variant={isStacked ? 'secondary' : 'body'} color="onSurfaceVariant">
             {message}
           </Text>
         )}
         {children}
-        <ErrorBanner message={errorMessage} />
-        <Column gap="sm" style={styles.actions}>
-          {actions.map((action) => (
-            <Button
-              key={action.label}
-              color={color}
-              {...action}
-              disabled={isSubmitting}
-              onPress={() => submit(action)}
-            />
-          ))}
-        </Column>
+        {!areButtonsPinned && buttons}
       </ScrollView>
-      <Button variant="outlined" label={cancelLabel} disabled={isSubmitting} style={styles.cancel} onPress={onClose} />
+      {areButtonsPinned && <View style={styles.footer}>{buttons}</View>}
     </View>
   );
 }
@@ -75,7 +80,7 @@ function createStyles({ colors, isStacked }) {
     },
     scroll: { flexGrow: 0 },
     content: { gap: SPACING.md, padding, paddingBottom: 0 },
-    actions: { marginTop: SPACING.sm },
-    cancel: { margin: padding, marginTop: SPACING.sm },
+    buttons: { marginTop: SPACING.sm, marginBottom: padding },
+    footer: { paddingHorizontal: padding, paddingTop: isStacked ? 0 : SPACING.md },
   });
 }

@@ -2,11 +2,11 @@ import { Text as NativeText } from 'react-native';
 
 import { useTheme } from 'contexts/ThemeContext';
 
-/** Matches the space inside "3h 40m", "2d 3h" or "11:00 AM", after its first capture group. */
-const TIME_SPACE_PATTERN = /(\d[dh]|:\d\d) (?=\d+[hm]\b|[AP]M\b)/g;
+/** Matches the space inside "3h 40m", "11:00 AM", "24 h" or "200 mg", after its first capture group. */
+const QUANTITY_SPACE_PATTERN = /(\d[dh]?) (?=(?:\d+[hm]|[AP]M|h|mg|mcg|g|mL|IU)\b)/g;
 
-function preventBreaksInTimes(children) {
-  return typeof children === 'string' ? children.replace(TIME_SPACE_PATTERN, '$1\u00A0') : children;
+function preventBreaksInQuantities(children) {
+  return typeof children === 'string' ? children.replace(QUANTITY_SPACE_PATTERN, '$1\u00A0') : children;
 }
 
 /**
@@ -26,7 +26,7 @@ export function Text({ variant = 'body', color = 'onSurface', weight, align, fon
       ]}
       {...props}
     >
-      {preventBreaksInTimes(children)}
+      {preventBreaksInQuantities(children)}
     </NativeText>
   );
 }

@@ -27,7 +27,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const labelWithSuffix = suffix ? `${label}, ${suffix}` : label;
   // Large text moves suffix into the label, unless the label starts with it, as "Doses per 24 hours" does.
-  const visibleLabel = isStacked && !label.toLowerCase().startsWith(`${suffix} `) ? labelWithSuffix : label;
+  const [firstWord] = label.toLowerCase().split(' ');
+  const visibleLabel = isStacked && firstWord !== suffix ? labelWithSuffix : label;
 
   function handleBlur() {
     setIsFocused(false);

@@ -59,11 +59,11 @@ export function describeDoseDetails({ amount, unit, indication, reliefRating, so
 function describeCrossedLimit(violation) {
   const title = getViolationTitle(violation);
   return violation.type === 'dailyMax'
-    ? `${title} · ${formatAmount(violation.total, violation.unit)} in 24 hours`
+    ? `${title}:\n${formatAmount(violation.total, violation.unit)} in 24 hours`
     : title;
 }
 
-/** Returns one line for each current limit that dose crosses, or an empty string. */
+/** Returns each current limit that dose crosses on a new line, or an empty string. */
 export function describeCrossedLimits(data, dose, today) {
   // Only earlier doses count, so the result is the same at any time of today.
   return findCrossedLimits(data, dose, getDayStartTime(today)).map(describeCrossedLimit).join('\n');

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useContext, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useSheetDiscardGuard } from 'components/ui';
 import { AppContext, useAppStore, useLocale } from 'contexts/AppContext';
@@ -44,6 +45,8 @@ export function useDoseForm({ medication, storedDose, prefill, onSave }) {
       setWarning({ dose, violations });
       return;
     }
+    // An error message needs the room that the keyboard takes.
+    Keyboard.dismiss();
     setDataBeforeSave(data);
     await onSave(dose, { wasWarned: warning !== null });
   }

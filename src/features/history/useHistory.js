@@ -23,7 +23,7 @@ function omitMissingMedication(filter, data) {
   return isMissing ? { ...filter, medicationId: null } : filter;
 }
 
-/** Memoized on the fields of the filter, so that a keystroke does not search before its debounce has ended. */
+/** Memoized on the fields of the filter, so that the text of the search field alone does not recompute it. */
 function useHistoryPage(data, { medicationId, query, lastDay }, { today, minEntryCount }) {
   return useMemo(() => {
     const appliedFilter = { medicationId, query, lastDay };
@@ -43,7 +43,8 @@ export function useHistory(params) {
 
   const filter = omitMissingMedication(state.filter, data);
   // Not useDeferredValue: FlashList mutates its layout during render, and throws after an interrupted change of data.
-  const query = useDebouncedValue(filter.query, SEARCH_DEBOUNCE_MS);
+  const debouncedQuery = useDebouncedValue(filter.query, SEARCH_DEBOUNCE_MS);
+  const query = filter.query === '' ? '' : debouncedQuery;
   const page = useHistoryPage(data, { ...filter, query }, { today, minEntryCount: state.minEntryCount });
 
   function updateFilter(changes) {

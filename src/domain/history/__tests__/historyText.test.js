@@ -86,7 +86,7 @@ describe('describeCrossedLimits', () => {
 
   it('names each limit that the later dose crosses', () => {
     expect(describeCrossedLimits(data, doseEvents[1], TODAY)).toBe(
-      'Sooner than your spacing\nOver your daily maximum · 4 tablets in 24 hours',
+      'Sooner than your spacing\nOver your daily maximum:\n4 tablets in 24 hours',
     );
   });
 

@@ -63,6 +63,7 @@ export function ImportPreview({ title, preparedImport }) {
   }
 
   const preview = previews[mode];
+  const isFromOtherApp = file.notices.length > 0;
   const { medications, doseEvents } = preview.changeCounts;
   const footer = (
     <Button
@@ -77,7 +78,7 @@ export function ImportPreview({ title, preparedImport }) {
     <StackScreen key={errorMessage} title={title} footer={footer}>
       <ErrorBanner message={errorMessage} />
       <ImportFileCard title={source.backupId ? 'Backup on this phone' : `From ${file.sourceName}`} file={file} />
-      {file.notices.length > 0 && (
+      {isFromOtherApp && (
         <Banner
           title="Check your limits and usual doses"
           message={`They may not all come over from ${file.sourceName}. The details are at the end of this page.`}
@@ -99,7 +100,7 @@ export function ImportPreview({ title, preparedImport }) {
         <Banner key={warning.title} {...warning} />
       ))}
       <ImportChanges preview={preview} localData={localData} />
-      {file.notices.length > 0 && <ImportNotices notices={file.notices} />}
+      {isFromOtherApp && <ImportNotices notices={file.notices} />}
     </StackScreen>
   );
 }

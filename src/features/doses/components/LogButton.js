@@ -35,7 +35,7 @@ export function LogButton({ medication, showsName = false, onPress }) {
     >
       <Animated.View style={[styles.fill, { backgroundColor: colors.onSurface }, fillStyle]} />
       {!showsName && <InlineIcon name="plus" size={13} color="onPrimary" />}
-      <Text weight="semibold" color="onPrimary" align="center" numberOfLines={2}>
+      <Text weight="semibold" color="onPrimary" align="center" style={styles.label}>
         {showsName ? label : 'Log'}
       </Text>
     </Pressable>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     userSelect: 'none',
   },
+  label: { minWidth: 0 },
   pressed: { opacity: 0.9 },
   fill: { position: 'absolute', inset: 0, opacity: 0.35, transformOrigin: 'left' },
 });

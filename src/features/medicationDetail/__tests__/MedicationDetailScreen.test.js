@@ -29,7 +29,7 @@ it('says how long ago the last dose was', async () => {
   expect(screen.getByLabelText('Last dose, 2 hours 30 minutes ago')).toBeOnTheScreen();
 });
 
-it.each(['Wait 3h\u00A030m', 'Your 6 h spacing ends at 7:10\u00A0PM'])(
+it.each(['Wait 3h\u00A030m', 'Your 6\u00A0h spacing ends at 7:10\u00A0PM'])(
   'cannot break the time in "%s"',
   async (text) => {
     await openDetail([{ hoursAgo: 2.5 }]);

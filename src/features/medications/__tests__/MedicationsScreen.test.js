@@ -151,3 +151,11 @@ it('restores an archived medication to the list', async () => {
 
   expect(screen.getByRole('button', { name: 'Log Ibuprofen' })).toBeOnTheScreen();
 });
+
+it('lists the medications that the first frame leaves out', async () => {
+  const medications = Array.from({ length: 7 }, (_, index) => buildMedication({ nickname: `Tablet ${index}` }));
+
+  await renderApp({ medications });
+
+  expect(screen.getAllByRole('button', { name: /^Log Tablet/ })).toHaveLength(7);
+});
