@@ -1,6 +1,7 @@
 // Data is immutable, so these compare references first and read only what a commit replaced.
 
 import { listEvents } from 'domain/eventSeries';
+import { subtractItems } from 'utils/arrays';
 
 /** The fields of a medication that a dose can change. No limit reads them. */
 const DOSE_DEPENDENT_FIELDS = ['stock', 'refillAlertSent', 'waitAlertEnabled'];
@@ -17,12 +18,6 @@ export function hasSameDefinitions(previousData, data) {
     previousData.medications.length === data.medications.length &&
     data.medications.every((medication, index) => hasSameFields(previousData.medications[index], medication))
   );
-}
-
-// lodash's difference takes quadratic time below 200 items, and ten years are 120 partitions.
-function subtractItems(items, otherItems) {
-  const otherSet = new Set(otherItems);
-  return items.filter((item) => !otherSet.has(item));
 }
 
 function listUnsharedDoses(data, otherData) {

@@ -1,17 +1,22 @@
 // A segment is the unit that a commit rewrites: a list collection ("medications"), the preferences, or one month of an
 // event series ("doseEvents/2027-01"). It is stored as one or more shards, each a JSON array of records.
 
+import differenceBy from 'lodash/differenceBy';
+
 import { LIST_COLLECTIONS, SERIES_TIME_FIELDS } from 'domain/appData';
+import { subtractItems } from 'utils/arrays';
 import { countUtf8Bytes } from 'utils/text';
 
 /** Android cannot read a value over about 2 MB. */
 export const MAX_SHARD_BYTES = 500_000;
 
 function listChangedPartitions(collectionName, previousSeries, series) {
-  const previousPartitions = new Set(previousSeries.partitions);
-  const months = new Set(series.partitions.map(({ month }) => month));
-  const changed = series.partitions.filter((partition) => !previousPartitions.has(partition));
-  const removed = previousSeries.partitions.filter(({ month }) => !months.has(month));
+  const changed = subtractItems(series.partitions, previousSeries.partitions);
+  const removed = differenceBy(
+    subtractItems(previousSeries.partitions, series.partitions),
+    changed,
+    ({ month }) => month,
+  );
   return [
     ...changed.map(({ month, events }) => ({ name: `${collectionName}/${month}`, records: events })),
     ...removed.map(({ month }) => ({ name: `${collectionName}/${month}`, records: [] })),
