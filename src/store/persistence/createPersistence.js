@@ -11,7 +11,8 @@ import {
   readManifest,
   writeManifest,
 } from 'store/persistence/manifest';
-import { assembleAppData, listChangedSegments, parseShard, serializeShards } from 'store/persistence/segments';
+import { assembleAppData, listChangedSegments } from 'store/persistence/segments';
+import { createShardCodec } from 'store/persistence/shards';
 
 /** A dose fits in one multiSet. An import takes several, so that it does not serialise everything in one JS task. */
 const MAX_SEGMENTS_PER_WRITE = 8;
@@ -20,6 +21,7 @@ export const EMPTY_APP_DATA = createAppData();
 
 /** Creates atomic storage for app data on a key-value storage. The caller runs one call at a time, loadData first. */
 export function createPersistence({ storage, createId }) {
+  const codec = createShardCodec();
   /** null on a fresh install and after a failed read. */
   let manifest = null;
   let committedData = null;
@@ -41,7 +43,7 @@ export function createPersistence({ storage, createId }) {
     return Object.keys(storedManifest.segments)
       .sort()
       .map((name) => {
-        const shards = storedManifest.segments[name].map((key) => parseShard(valuesByKey.get(key)));
+        const shards = storedManifest.segments[name].map((key) => codec.decodeShard(name, valuesByKey.get(key)));
         return { name, records: [].concat(...shards) };
       });
   }
@@ -89,7 +91,9 @@ export function createPersistence({ storage, createId }) {
     for (const segments of chunk(changedSegments, MAX_SEGMENTS_PER_WRITE)) {
       const shardEntries = [];
       for (const { name, records } of segments) {
-        const entries = serializeShards(records).map((json, index) => [formatShardKey(name, commitId, index), json]);
+        const entries = codec
+          .encodeShards(name, records)
+          .map((json, index) => [formatShardKey(name, commitId, index), json]);
         shardEntries.push(...entries);
         if (entries.length > 0) {
           keysByName[name] = entries.map(([key]) => key);

@@ -7,7 +7,7 @@ import { RECORD_SCHEMAS } from 'domain/backup/recordSchemas';
 import { repairCollections } from 'domain/backup/salvage';
 import { preferencesSchema } from 'domain/schemas';
 import { getShardCollectionName, listSegmentKeys, listStoredShardKeys, readManifest } from 'store/persistence/manifest';
-import { parseShard } from 'store/persistence/segments';
+import { parseShard } from 'store/persistence/shards';
 
 /** Resolves with the keys that the manifest lists or, if it is unreadable, with every stored shard key. */
 async function listCandidateKeys(storage) {

@@ -1,14 +1,10 @@
 // A segment is the unit that a commit rewrites: a list collection ("medications"), the preferences, or one month of an
-// event series ("doseEvents/2027-01"). It is stored as one or more shards, each a JSON array of records.
+// event series ("doseEvents/2027-01"). It is stored as one or more shards.
 
 import differenceBy from 'lodash/differenceBy';
 
 import { LIST_COLLECTIONS, SERIES_TIME_FIELDS } from 'domain/appData';
 import { subtractItems } from 'utils/arrays';
-import { countUtf8Bytes } from 'utils/text';
-
-/** Android cannot read a value over about 2 MB. */
-export const MAX_SHARD_BYTES = 500_000;
 
 function listChangedPartitions(collectionName, previousSeries, series) {
   const changed = subtractItems(series.partitions, previousSeries.partitions);
@@ -48,31 +44,4 @@ export function assembleAppData(emptyData, segments) {
     }
   }
   return data;
-}
-
-function fitsInShard(json) {
-  // A UTF-16 code unit is at most 3 bytes in UTF-8, so most shards need no encoding.
-  return json.length * 3 <= MAX_SHARD_BYTES || countUtf8Bytes(json) <= MAX_SHARD_BYTES;
-}
-
-/** Returns records as JSON arrays of at most MAX_SHARD_BYTES each. */
-export function serializeShards(records) {
-  if (records.length === 0) {
-    return [];
-  }
-  const json = JSON.stringify(records);
-  if (records.length === 1 || fitsInShard(json)) {
-    return [json];
-  }
-  const middleIndex = Math.ceil(records.length / 2);
-  return [...serializeShards(records.slice(0, middleIndex)), ...serializeShards(records.slice(middleIndex))];
-}
-
-/** Returns the records of a shard. Throws if json is null, as it is for a missing or unreadable key, or is damaged. */
-export function parseShard(json) {
-  const records = JSON.parse(json);
-  if (!Array.isArray(records) || records.length === 0) {
-    throw new Error('A shard listed in the manifest is missing or is not a non-empty array');
-  }
-  return records;
 }

@@ -3,7 +3,7 @@ import { logDose } from 'domain/doses';
 import { countEvents } from 'domain/eventSeries';
 import { createPersistence } from 'store/persistence/createPersistence';
 import { listSegmentKeys, listStoredShardKeys, MANIFEST_KEY, readManifest } from 'store/persistence/manifest';
-import { MAX_SHARD_BYTES } from 'store/persistence/segments';
+import { MAX_SHARD_BYTES } from 'store/persistence/shards';
 import { buildDose, buildMedication, createSequentialId, NOW } from 'test/builders';
 import { FAILURE_MODES, restartServices, runWithEachFailure } from 'test/failureInjection';
 import { createFakeServices } from 'test/fakes/createFakeServices';
