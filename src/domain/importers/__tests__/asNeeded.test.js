@@ -216,6 +216,10 @@ describe('values outside the bounds of the schema', () => {
   });
 });
 
+it.each(['2027-01-04 14:30:00Z', '2027-01-04T15:30:00+0100'])('reads a dose dated %s', (date) => {
+  expect(convertExport({ events: [{ date }] }).dose.takenAt).toBe('2027-01-04T14:30:00.000Z');
+});
+
 describe('incomplete exports', () => {
   it.each([undefined, 'yesterday', '1969-12-31T00:00:00Z'])('skips a dose dated %s, with a notice', (date) => {
     const { doseEvents, notices } = convertExport({ events: [{ date }] });

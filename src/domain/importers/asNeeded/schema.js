@@ -24,7 +24,7 @@ export const medicationSchema = z.object({
 const eventSchema = z.object({
   id: idSchema,
   eventType: textSchema,
-  date: z.iso.datetime({ offset: true }).catch(''),
+  date: timestampSchema.catch(''),
   // The embedded copy is as old as its event, so its stock and limits are not read.
   medication: medicationSchema.pick({ id: true, clinicalName: true, nickname: true }).nullish(),
   dose: z.object({ amount: numberSchema, unit: textSchema }).nullish(),
