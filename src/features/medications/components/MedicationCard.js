@@ -63,10 +63,10 @@ function CardView({ medication, badge, waitProgress, figures, spokenSummary, onO
         <Figures figures={isStacked ? [lastDoseFigure] : figures} />
       </Touchable>
       <View style={isButtonBelow ? styles.buttonBelow : styles.buttonBeside}>
-        {/* With large text the name has scrolled away by the time that the button is in view. */}
+        {/* With large text the name can have scrolled away. A long name would make the button fill the screen. */}
         <LogButton
           medication={medication}
-          showsName={isStacked}
+          showsName={isStacked && !isNameLong}
           onPress={() => onOpenLogSheet({ medicationId: medication.id })}
         />
       </View>
