@@ -55,13 +55,15 @@ function DialogContent({ icon, color, title, message, actions, cancelLabel = 'Ca
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        <ErrorBanner message={errorMessage} />
+        {/* A pinned button can be pressed without scrolling, so its error is at the top. */}
+        {areButtonsPinned && <ErrorBanner message={errorMessage} />}
         {message && (
           <Text variant={isStacked ? 'secondary' : 'body'} color="onSurfaceVariant">
             {message}
           </Text>
         )}
         {children}
+        {!areButtonsPinned && <ErrorBanner message={errorMessage} />}
         {!areButtonsPinned && buttons}
       </ScrollView>
       {areButtonsPinned && <View style={styles.footer}>{buttons}</View>}
