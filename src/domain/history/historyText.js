@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import { sumDosesByUnit } from 'domain/doseDays';
 import { formatDoseTime, formatTotals } from 'domain/doseText';
 import { findCrossedLimits } from 'domain/limits/checkDose';
-import { getViolationTitle } from 'domain/limits/violationText';
+import { describeDailyTotal, getViolationTitle } from 'domain/limits/violationText';
 import { formatAmount } from 'domain/units';
 import { formatCount } from 'utils/text';
 import { getDayStartTime, getUtcOffsetMinutes } from 'utils/time';
@@ -58,9 +58,7 @@ export function describeDoseDetails({ amount, unit, indication, reliefRating, so
 /** A daily maximum gets its 24-hour total, which can exceed the total of the calendar day above the dose. */
 function describeCrossedLimit(violation) {
   const title = getViolationTitle(violation);
-  return violation.type === 'dailyMax'
-    ? `${title}:\n${formatAmount(violation.total, violation.unit)} in 24 hours`
-    : title;
+  return violation.type === 'dailyMax' ? `${title}:\n${describeDailyTotal(violation)}` : title;
 }
 
 /** Returns each current limit that dose crosses on a new line, or an empty string. */

@@ -40,10 +40,15 @@ function describeIntervalViolation(violation, { data, now, locale, isSpoken }) {
   return `This is ${gap} ${gapMs >= 0 ? 'after' : 'before'} another ${neighbor}. You set ${spacing}.`;
 }
 
+/** Returns "8 tablets in 24 hours". A dose in another unit is not in total, and so is "on top of" it. */
+export function describeDailyTotal({ total, unit, isCounted }) {
+  return `${isCounted ? '' : 'on top of '}${formatAmount(total, unit)} in 24 hours`;
+}
+
 function describeTotal({ type, total, unit, isCounted }) {
   switch (type) {
     case 'dailyMax':
-      return `${isCounted ? 'This makes' : 'This is on top of'} ${formatAmount(total, unit)} in 24 hours.`;
+      return `This ${isCounted ? 'makes' : 'is'} ${describeDailyTotal({ total, unit, isCounted })}.`;
     case 'maxDosesPer24Hours':
       return `This makes ${formatCount(total, 'dose')} in 24 hours.`;
     case 'maxDaysPer30Days':

@@ -90,6 +90,16 @@ describe('describeCrossedLimits', () => {
     );
   });
 
+  it('says that a dose in another unit is not in the total', () => {
+    const limitedMedication = buildMedication({ dailyMax: 2 });
+    const doses = [buildDose(limitedMedication, { hoursAgo: 3 }), buildDose(limitedMedication, { unit: 'mg' })];
+    const mixedUnitData = createAppData({ medications: [limitedMedication], doseEvents: doses });
+
+    expect(describeCrossedLimits(mixedUnitData, doses[1], TODAY)).toBe(
+      'Over your daily maximum:\non top of 2 tablets in 24 hours',
+    );
+  });
+
   it('is empty for the earlier dose', () => {
     expect(describeCrossedLimits(data, doseEvents[0], TODAY)).toBe('');
   });
