@@ -28,9 +28,20 @@ export function Chip({ label, isSelected, role = 'radio', color, hasDot = false,
   );
 }
 
-/** The Chip of one option of a ChipGroup. */
-export function OptionChip({ value, label, spokenLabel = label, onSelect, ...props }) {
-  return <Chip label={label} aria-label={spokenLabel} onPress={() => onSelect(value)} {...props} />;
+/** The Chip of one option of a ChipGroup. It ignores any other field of the option. */
+export function OptionChip({ value, label, spokenLabel = label, color, hasDot, isSelected, isDense, style, onSelect }) {
+  return (
+    <Chip
+      label={label}
+      aria-label={spokenLabel}
+      color={color}
+      hasDot={hasDot}
+      isSelected={isSelected}
+      isDense={isDense}
+      style={style}
+      onPress={() => onSelect(value)}
+    />
+  );
 }
 
 const createStyles = ({ colors }) =>
