@@ -40,10 +40,13 @@ export function useDoseActions() {
     });
   }
 
+  /** Saves first, and then warns of any crossed limit. */
+  function logDoseWithUndo(request) {
+    return runAction(async () => showLoggedToast(await store.getState().logDose(request)), 'Dose not logged');
+  }
+
   function logUsualDose(medication) {
-    return runAction(async () => {
-      showLoggedToast(await store.getState().logDose({ medicationId: medication.id, source: 'quicklog' }));
-    }, 'Dose not logged');
+    return logDoseWithUndo({ medicationId: medication.id, source: 'quicklog' });
   }
 
   /** Rejects if the deletion fails. */
@@ -57,5 +60,5 @@ export function useDoseActions() {
     });
   }
 
-  return { showLoggedToast, logUsualDose, deleteDoseWithUndo };
+  return { showLoggedToast, logDoseWithUndo, logUsualDose, deleteDoseWithUndo };
 }

@@ -5,23 +5,18 @@ import { useAppStore, useLocale } from 'contexts/AppContext';
 import { parseCommand } from 'domain/voice/parseCommand';
 import { useDoseActions } from 'features/doses/useDoseActions';
 import { useCommandRunner } from 'features/voice/useCommandRunner';
-import { useRunAction } from 'hooks/useRunAction';
 import { useSubmit } from 'hooks/useSubmit';
 import { selectActiveMedications } from 'store/selectors';
 
 /** The state of the command field. A log command saves first and then warns, as it does with Siri. */
 export function useCommandField() {
   const medications = useAppStore(selectActiveMedications);
-  const logDose = useAppStore((state) => state.logDose);
   const locale = useLocale();
-  const runAction = useRunAction();
-  const { showLoggedToast } = useDoseActions();
+  const { logDoseWithUndo } = useDoseActions();
   const [text, setText] = useState('');
   const [error, setError] = useState(null);
 
-  const { submit: saveDose } = useSubmit((dose) =>
-    runAction(async () => showLoggedToast(await logDose({ ...dose, source: 'voice' }))),
-  );
+  const { submit: saveDose } = useSubmit((dose) => logDoseWithUndo({ ...dose, source: 'voice' }));
   const runner = useCommandRunner((dose, commandSheet) => {
     commandSheet.close();
     saveDose(dose);
