@@ -158,6 +158,14 @@ describe('a watch dose that could not be saved', () => {
     expect(screen.getByRole('button', { name: 'Log anyway' })).toBeOnTheScreen();
   });
 
+  it('counts toward the warning in the toast of a quick log', async () => {
+    await renderWithPendingDose();
+
+    await longPressButton('Log Ibuprofen');
+
+    expect(screen.getByText(/^Ibuprofen · Today.*Sooner than your spacing/s)).toBeOnTheScreen();
+  });
+
   it('is saved after a quick log', async () => {
     const { store } = await renderWithPendingDose();
 
